@@ -1,0 +1,57 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A calendar date as YYYY-MM-DD. String order is chronological order. */
+export type IsoDate = string;
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+/** The calendar date of `timestamp` in the device's time zone. */
+export function toLocalDate(timestamp: number): IsoDate {
+  return lightFormat(timestamp, 'yyyy-MM-dd');
+}
+
+export function toUtcDate(timestamp: number): IsoDate {
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+// The functions below work in UTC, so the device's zone and daylight saving cannot affect them.
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return toUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+export function listDates(from: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(from, index));
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: IsoDate): IsoDate {
+  return addDays(date, -((getWeekday(date) + 6) % 7));
+}
+
+/** The YYYY-MM prefix of `date`. */
+export function getYearMonth(date: IsoDate): string {
+  return date.slice(0, 7);
+}
+
+/** The first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {
+  const parsed = new Date(date);
+  return toUtcDate(Date.UTC(parsed.getUTCFullYear(), parsed.getUTCMonth() + monthOffset, 1));
+}
+
+export function listMonthDates(date: IsoDate): IsoDate[] {
+  const monthStart = getMonthStart(date);
+  return listDates(monthStart, countDaysBetween(monthStart, getMonthStart(date, 1)));
+}
