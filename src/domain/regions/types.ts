@@ -1,0 +1,58 @@
+import type { LocalizedText } from '../language';
+import type { Region } from '../prayer/types';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** A region with everything needed to display it, so a persisted one needs no table lookup. */
+export interface NamedRegion extends Region {
+  kind: 'district' | 'city' | 'device';
+  name: LocalizedText;
+  /** A district's province, otherwise the country. */
+  parentName: LocalizedText;
+  /** Diyanet's place id, which is the calendar API's regionId. Districts only. */
+  calendarId?: string;
+  /** True for a district that has no calendar of its own. */
+  usesProvinceCalendar?: boolean;
+}
+
+export interface Province {
+  /** The two-digit licence plate code. */
+  code: string;
+  name: LocalizedText;
+}
+
+/** A row of places/provinces.json. The coordinates and calendarId are the province centre's. */
+export interface ProvinceRecord extends Province, Coordinates {
+  calendarId: string;
+  districts: DistrictRecord[];
+}
+
+export interface DistrictRecord extends Coordinates {
+  name: string;
+  /** Absent when the district uses the province centre's calendar. */
+  calendarId?: string;
+}
+
+/** The id is the GeoNames id. A localized name is null where the international name is used. */
+export type CityRecord = [
+  id: number,
+  name: string,
+  country: string,
+  lat: number,
+  lon: number,
+  tz: string,
+  turkishName?: string | null,
+  arabicName?: string | null,
+];
+
+/** places/world.json. Cities are in descending order of population. */
+export interface WorldTable {
+  countryNames: Record<string, LocalizedText>;
+  cities: CityRecord[];
+}
+
+/** places/border.json: settlements on both sides of Turkey's border, as [lat, lon]. */
+export type BorderTable = Record<'inside' | 'outside', [lat: number, lon: number][]>;
