@@ -7,3 +7,5 @@ export interface BuildContext {
   writeFile(path: string, data: string | Uint8Array): void;
   writeJson(path: string, data: unknown): void;
 }
+
+export type Builder = (context: BuildContext) => void | Promise<void>;

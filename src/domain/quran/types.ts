@@ -23,3 +23,14 @@ export interface VerseRange {
   fromWord?: number;
   toWord?: number;
 }
+
+/** The editions that a user can choose. */
+export type SelectableEdition = Exclude<MeaningEdition, 'vird'>;
+
+/** `fromAyah` differs from `toAyah` where the edition translates two verses as one text. */
+export interface VerseMeaning {
+  text: string;
+  edition: MeaningEdition;
+  fromAyah: number;
+  toAyah: number;
+}

@@ -1,0 +1,20 @@
+import type { Builder } from './context';
+import { buildDailyHadith } from './daily/buildHadith';
+import { buildDailyVerses } from './daily/buildVerses';
+import { buildDuas } from './duas/build';
+import { buildJawshan } from './jawshan/build';
+import { buildNames } from './names/build';
+import { buildPlaces } from './places/build';
+import { buildVirtues } from './virtues/build';
+import { buildVoluntaryPrayers } from './voluntary/build';
+
+export const BUILDERS: Builder[] = [
+  buildDuas,
+  buildJawshan,
+  buildNames,
+  buildDailyVerses,
+  buildDailyHadith,
+  buildVirtues,
+  buildVoluntaryPrayers,
+  buildPlaces,
+];

@@ -1,0 +1,3 @@
+import type { BuildContext } from '../context';
+
+export function buildDuas(_context: BuildContext): void {}

@@ -1,0 +1,3 @@
+import type { BuildContext } from '../context';
+
+export function buildJawshan(_context: BuildContext): void {}

@@ -1,0 +1,3 @@
+import type { BuildContext } from '../context';
+
+export function buildNames(_context: BuildContext): void {}

@@ -1,0 +1,3 @@
+import type { BuildContext } from '../context';
+
+export function buildPlaces(_context: BuildContext): void {}

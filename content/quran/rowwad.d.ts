@@ -1,0 +1,3 @@
+declare module '@kmaslesa/quran_translation-turkish_rowwad_translation_centar' {
+  export function getHolyQuranTranslation(): { sura: number; ayaNumber: number; translation: string }[];
+}

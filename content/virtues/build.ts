@@ -1,0 +1,3 @@
+import type { BuildContext } from '../context';
+
+export function buildVirtues(_context: BuildContext): void {}
