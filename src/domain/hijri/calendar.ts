@@ -1,0 +1,44 @@
+import { listDates, MS_PER_DAY, toUtcDate, type IsoDate } from '../dates';
+import { findMonthIndex, getStartEpochDay } from './monthStarts';
+
+export const RAMADAN = 9;
+
+export interface HijriMonth {
+  year: number;
+  /** 1 (Muharram) to 12 (Dhu al-Hijjah). */
+  month: number;
+}
+
+export interface HijriDate extends HijriMonth {
+  day: number;
+}
+
+export function toMonthIndex({ year, month }: HijriMonth): number {
+  return 12 * year + month - 1;
+}
+
+function toHijriMonth(monthIndex: number): HijriMonth {
+  return { year: Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1 };
+}
+
+/** The Hijri date during the daylight hours of `date`. */
+export function toHijri(date: IsoDate): HijriDate {
+  const epochDay = Date.parse(date) / MS_PER_DAY;
+  const monthIndex = findMonthIndex(epochDay);
+  return { ...toHijriMonth(monthIndex), day: epochDay - getStartEpochDay(monthIndex) + 1 };
+}
+
+export function toCivilDate(hijri: HijriDate): IsoDate {
+  return toUtcDate((getStartEpochDay(toMonthIndex(hijri)) + hijri.day - 1) * MS_PER_DAY);
+}
+
+export function addHijriMonths(month: HijriMonth, monthCount: number): HijriMonth {
+  return toHijriMonth(toMonthIndex(month) + monthCount);
+}
+
+/** The 29 or 30 civil dates of `month`. */
+export function listHijriMonthDates(month: HijriMonth): IsoDate[] {
+  const monthIndex = toMonthIndex(month);
+  const dayCount = getStartEpochDay(monthIndex + 1) - getStartEpochDay(monthIndex);
+  return listDates(toCivilDate({ ...month, day: 1 }), dayCount);
+}
