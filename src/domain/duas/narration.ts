@@ -1,7 +1,6 @@
 import type { LocalizedText } from '../language';
 
-export type HadithCollection =
-  'bukhari' | 'muslim' | 'abudawud' | 'tirmidhi' | 'nasai' | 'ibnmajah' | 'malik';
+export type HadithCollection = 'bukhari' | 'muslim' | 'abudawud' | 'tirmidhi' | 'nasai' | 'ibnmajah';
 export type Grade = 'sahih' | 'hasan' | 'weak';
 
 export interface Narration {

@@ -1,0 +1,4 @@
+export interface VerificationResult {
+  summary: string;
+  failures: string[];
+}

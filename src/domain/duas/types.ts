@@ -1,0 +1,67 @@
+import type { LocalizedText } from '../language';
+import type { MeaningEdition, VerseKey } from '../quran/types';
+import type { Narration } from './narration';
+
+/** The categories that also run in the counter as guided sequences. */
+export type SequenceId = 'tesbihat' | 'morning' | 'evening';
+
+export type DuaCategoryId =
+  | SequenceId
+  | 'dhikr'
+  | 'salawat'
+  | 'protection'
+  | 'healing'
+  | 'prophets'
+  | 'friday'
+  | 'sleep'
+  | 'meals'
+  | 'home'
+  | 'worship'
+  | 'travel'
+  | 'distress'
+  | 'forgiveness'
+  | 'guidance'
+  | 'nature'
+  | 'bereavement';
+
+export interface Dua {
+  id: string;
+  /** The primary category; others can list the dua too. */
+  category: DuaCategoryId;
+  /** `title`, `meaning` and `source` are Turkish. */
+  title: string;
+  arabicTitle: string;
+  arabic: string;
+  reading: string;
+  meaning: string;
+  /** The editions to credit for `meaning`; `vird` is model-translated. */
+  meaningEditions: MeaningEdition[];
+  source: string;
+  arabicSource: string;
+  defaultCount?: number;
+  narration?: Narration;
+  /** For a Quranic text: `arabic` split by verse. */
+  verses?: (VerseKey & { arabic: string })[];
+  /** When the dua is said, and whether its count or wording rests on custom. */
+  note?: LocalizedText;
+  /** A section heading within the primary category, such as a prophet's name. */
+  group?: LocalizedText;
+  /** Search terms that the title lacks. */
+  keywords?: string[];
+}
+
+/** An entry of a category, or a step of a sequence. */
+export interface DhikrItem {
+  dhikrId: `dua:${string}` | `surah:${number}`;
+  count: number;
+}
+
+export interface DuaCategory {
+  id: DuaCategoryId;
+  title: LocalizedText;
+  items: DhikrItem[];
+  /** What the selection, order and counts rest on, where the items' own sources do not say. */
+  note?: LocalizedText;
+  /** The narrations behind `note`. */
+  sources: { narration: Narration; citation: LocalizedText }[];
+}
