@@ -1,0 +1,12 @@
+import type { LocalizedText } from '../language';
+
+/** One of the 99 Beautiful Names. */
+export interface Name {
+  /** 1 to 99, in the order of Tirmidhi 3507. */
+  index: number;
+  arabic: string;
+  reading: string;
+  meaning: LocalizedText;
+  /** The customary dhikr count: the name's abjad value. */
+  count: number;
+}
