@@ -1,6 +1,6 @@
 import { getHolyQuranTranslation } from '@kmaslesa/quran_translation-turkish_rowwad_translation_centar';
 
-import type { VerseKey, VerseMeaning } from '../../src/domain/quran/types';
+import type { SelectableEdition, VerseKey, VerseMeaning } from '../../src/domain/quran/types';
 import { formatVerseKey } from '../../src/domain/quran/verseKey';
 import { cleanText } from '../../src/domain/text/normalize';
 import type { BuildContext } from '../context';
@@ -70,4 +70,9 @@ export function getRowwadMeaning(verse: VerseKey): VerseMeaning {
   const meaning = rowwadCache.get(formatVerseKey(verse));
   if (!meaning) throw new RangeError(`The Rowwad package has no verse ${formatVerseKey(verse)}.`);
   return meaning;
+}
+
+/** The default edition is first. */
+export function listAvailableEditions(context: BuildContext): SelectableEdition[] {
+  return context.getPinnedFile('elmalili.json') ? ['elmalili', 'rowwad'] : ['rowwad'];
 }

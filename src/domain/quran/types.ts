@@ -3,8 +3,13 @@ import type { LocalizedText } from '../language';
 export interface Surah {
   number: number;
   name: LocalizedText;
+  /** The vocalised Arabic name, for display in the Quran font. */
+  arabicTitle: string;
+  /** Other names in common use, for search. */
+  aliases: string[];
   verseCount: number;
   revelation: 'meccan' | 'medinan';
+  firstPage: number;
 }
 
 /** `vird` marks a model-translated meaning written for this app. */
@@ -33,4 +38,36 @@ export interface VerseMeaning {
   edition: MeaningEdition;
   fromAyah: number;
   toAyah: number;
+}
+
+export type MarkKind = 'pause' | 'sajdah' | 'hizb';
+
+export interface Verse extends VerseKey {
+  juz: number;
+  page: number;
+  arabic: string;
+  reading: string;
+  /** The default edition's text. Screens read it through `getVerseMeaning`. */
+  meaning: string;
+  edition: MeaningEdition;
+  /** Present if `meaning` covers two verses. */
+  mergedAyahs?: [fromAyah: number, toAyah: number];
+  /** Rowwad's text or its replacement. Present only if `meaning` is Elmalılı's. */
+  alternative?: Pick<VerseMeaning, 'text' | 'edition'>;
+  marks: MarkKind[];
+}
+
+export interface Juz {
+  number: number;
+  firstPage: number;
+  /** One range for each surah in the juz. */
+  segments: VerseRange[];
+}
+
+/** `juz` and `hizb` (1-60) are those of the page's first verse. */
+export interface MushafPage {
+  number: number;
+  juz: number;
+  hizb: number;
+  segments: VerseRange[];
 }

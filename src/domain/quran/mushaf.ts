@@ -1,0 +1,11 @@
+export const SURAH_COUNT = 114;
+export const JUZ_COUNT = 30;
+export const PAGE_COUNT = 604;
+
+const AL_FATIHA = 1;
+const AT_TAWBA = 9;
+
+/** The basmala is verse 1 of al-Fatiha and is absent from at-Tawba. */
+export function hasBasmalaLine(surah: number): boolean {
+  return surah !== AL_FATIHA && surah !== AT_TAWBA;
+}
