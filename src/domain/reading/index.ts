@@ -1,13 +1,25 @@
-const ARABIC = 'بتثجحخدذرزسشصضطظغفقكلمنهةوي\u064E\u0650\u064F';
-const LATIN = 'btschhdzrzsşsdtzğfkklmnhtvyeiü';
+import { joinWords } from './joinWords';
+import { normalizeSpelling } from './normalizeSpelling';
+import { parseWord } from './parseWord';
+import { spellSounds } from './spellSounds';
+import { splitPhrases } from './splitPhrases';
 
-/** Spells vocalised Arabic in Turkish letters. */
+/** The first letter of a sentence or of the name of God, with the separator before it. */
+const CAPITAL_POSITION = /^.|[.?!] .|\n.| a(?=llâh)/g;
+
+function readPhrase(words: string[]): string {
+  return joinWords(words.flatMap(normalizeSpelling).map(parseWord)).map(spellSounds).join(' ');
+}
+
+/**
+ * Spells vocalised Arabic (Uthmani, ordinary or Turkish-style) in Turkish letters, stopping at its end.
+ * Throws on an unknown character or a word without vowel signs.
+ */
 export function generateReading(arabic: string): string {
-  return [...arabic.replace(/(.)\u0651/g, '$1$1')]
-    .map((character) => LATIN[ARABIC.indexOf(character)] ?? character)
-    .join('')
-    .replace(/e\u0640?[اى\u0670]/g, 'â')
-    .replace(/i[yى](?![eiüy])/g, 'î')
-    .replace(/üv(?![eiüv])/g, 'û')
-    .replace(/[\u0600-\u06FF]/g, '');
+  return splitPhrases(arabic)
+    .map(({ words, punctuation }) => readPhrase(words) + punctuation)
+    .join(' ')
+    .replaceAll('\n ', '\n')
+    .replace(/[,\n]+$/, '')
+    .replace(CAPITAL_POSITION, (text) => text.replace('i', 'İ').toUpperCase());
 }

@@ -1,0 +1,51 @@
+export const FATHATAN = '\u064B';
+export const DAMMATAN = '\u064C';
+export const KASRATAN = '\u064D';
+export const FATHA = '\u064E';
+export const DAMMA = '\u064F';
+export const KASRA = '\u0650';
+export const SHADDA = '\u0651';
+export const SUKUN = '\u0652';
+export const MADDA = '\u0653';
+export const HAMZA_ABOVE = '\u0654';
+export const SUBSCRIPT_ALIF = '\u0656';
+export const DAGGER_ALIF = '\u0670';
+export const TATWEEL = '\u0640';
+
+export const SMALL_SEEN = '\u06DC';
+export const ROUNDED_ZERO = '\u06DF';
+export const RECTANGULAR_ZERO = '\u06E0';
+export const IQLAB_MEEMS = '\u06E2\u06ED';
+export const SMALL_LOW_SEEN = '\u06E3';
+export const SMALL_WAW = '\u06E5';
+export const SMALL_YA = '\u06E6';
+export const SMALL_HIGH_YA = '\u06E7';
+export const SMALL_NUN = '\u06E8';
+/** Imala in the Uthmani text; a long î in Turkish-style spelling. */
+export const LOW_DIAMOND = '\u06EA';
+export const ISHMAM = '\u06EB';
+export const TASHIL = '\u06EC';
+
+// Named letters keep patterns left-to-right in an editor.
+export const HAMZA = 'ء';
+export const HAMZA_FORMS = 'ءأإؤئ';
+export const ALIF = 'ا';
+export const ALIF_MADDA = '\u0622';
+export const ALIF_MAQSURA = 'ى';
+export const JOINING_ALIF = 'ٱ';
+export const BA = 'ب';
+export const TA = 'ت';
+export const TA_MARBUTA = 'ة';
+export const RA = 'ر';
+export const SEEN = 'س';
+export const SAD = 'ص';
+export const DAD = 'ض';
+export const AYN = 'ع';
+export const FA = 'ف';
+export const KAF = 'ك';
+export const LAM = 'ل';
+export const MEEM = 'م';
+export const NUN = 'ن';
+export const HA = 'ه';
+export const WAW = 'و';
+export const YA = 'ي';
