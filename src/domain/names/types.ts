@@ -1,3 +1,4 @@
+import type { Narration } from '../duas/narration';
 import type { LocalizedText } from '../language';
 
 /** One of the 99 Beautiful Names. */
@@ -9,4 +10,11 @@ export interface Name {
   meaning: LocalizedText;
   /** The customary dhikr count: the name's abjad value. */
   count: number;
+}
+
+export interface NamesSource {
+  narration: Narration;
+  citation: LocalizedText;
+  /** States that the counts rest on custom. */
+  note: LocalizedText;
 }
