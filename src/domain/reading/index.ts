@@ -1,14 +1,24 @@
 import { joinWords } from './joinWords';
 import { normalizeSpelling } from './normalizeSpelling';
 import { parseWord } from './parseWord';
+import type { Word } from './sound';
 import { spellSounds } from './spellSounds';
 import { splitPhrases } from './splitPhrases';
 
 /** The first letter of a sentence or of the name of God, with the separator before it. */
 const CAPITAL_POSITION = /^.|[.?!] .|\n.| a(?=llâh)/g;
 
+// Three in four words of the Quran are repeats.
+const wordCache = new Map<string, Word[]>();
+
+function getWords(text: string): Word[] {
+  const words = wordCache.get(text) ?? normalizeSpelling(text).map(parseWord);
+  wordCache.set(text, words);
+  return words;
+}
+
 function readPhrase(words: string[]): string {
-  return joinWords(words.flatMap(normalizeSpelling).map(parseWord)).map(spellSounds).join(' ');
+  return joinWords(words.flatMap(getWords)).map(spellSounds).join(' ');
 }
 
 /**

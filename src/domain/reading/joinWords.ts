@@ -93,12 +93,14 @@ function splitLongRun(run: Sound[]): Sound[][] {
   ];
 }
 
-/** Turns the words of one phrase into the runs of sounds that are written without a space. Mutates `words`. */
+/** Turns the words of one phrase into the runs of sounds that are written without a space. */
 export function joinWords(words: Word[]): Sound[][] {
   const runs: Sound[][] = [];
-  for (const { sounds, joinsPrevious } of words) {
+  for (const word of words) {
+    // The passes below mutate sounds, and parsed words are cached.
+    const sounds = word.sounds.map((sound) => ({ ...sound }));
     const previous = runs.at(-1);
-    if (!joinsPrevious) {
+    if (!word.joinsPrevious) {
       runs.push(sounds);
     } else if (!previous || isVocativeOfGod(previous, sounds)) {
       runs.push(applyStart(sounds));

@@ -58,14 +58,15 @@ const SHORT_VOWEL = `[${FATHA}${DAMMA}${KASRA}]`;
 const VOWEL_SIGN = `[${FATHATAN}-${KASRA}${DAGGER_ALIF}${SUBSCRIPT_ALIF}${LOW_DIAMOND}]`;
 const CONJUNCTION = `(?:[${WAW}${FA}]${FATHA})`;
 const PREPOSITION = `(?:[${BA}${LAM}]${KASRA}|[${KAF}${LAM}${TA}]${FATHA})`;
-const PREFIXES = `^(?:[${HAMZA_FORMS}]${FATHA})?${CONJUNCTION}?${PREPOSITION}?`;
+const INTERROGATIVE = `(?:[${HAMZA_FORMS}]${FATHA}(?!${ALIF}))`;
+const PREFIXES = `^${INTERROGATIVE}?${CONJUNCTION}?${PREPOSITION}?`;
 const ARTICLE = `(?:(?:${ALIF}${FATHA}?)?${LAM}${SUKUN}?)`;
 /** A consonant that closes the previous syllable: it has a sukun, a shadda or no sign. */
 const CLOSING_CONSONANT = `[${BA}-${YA}${HAMZA_FORMS}](?!${VOWEL_SIGN}|$)`;
 
 const SIGN_REWRITES = [
   // Alif with madda is hamza + â, except at a word's end or before a hamza, where it is only â.
-  createRewrite(`${FATHA}${ALIF_MADDA}(?=[${HAMZA_FORMS}]|$)`, FATHA + ALIF),
+  createRewrite(`${FATHA}[${ALIF_MADDA}${MADDA}](?=[${HAMZA_FORMS}]|$)`, FATHA + ALIF),
   createRewrite(`${ALIF_MADDA}|^${ALIF}${MADDA}`, HAMZA + FATHA + ALIF),
   // Tajwid signs are not written.
   createRewrite(`[${MADDA}${IQLAB_MEEMS}${ISHMAM}${SMALL_LOW_SEEN}]`, ''),
@@ -79,6 +80,8 @@ const SIGN_REWRITES = [
 ];
 
 const UTHMANI_REWRITES = [
+  // A shadda on a word's first letter marks tajwid: min rabbihim.
+  createRewrite(`^(.)${SHADDA}`, '$1'),
   createRewrite(`.${ROUNDED_ZERO}`, ''),
   createRewrite(ALIF + TASHIL, HAMZA + FATHA),
   createRewrite(SAD + SMALL_SEEN, SEEN),
@@ -94,7 +97,7 @@ const ORDINARY_REWRITES = [
   // Signs typed on the neighbouring letter: the article's sukun, tanwin, the fatha of lam-alif.
   createRewrite(`${ALIF}${SUKUN}${LAM}(?!${VOWEL_SIGN})`, ALIF + LAM + SUKUN),
   createRewrite(`([${ALIF}${ALIF_MAQSURA}])(${SHADDA}?${FATHATAN})`, '$2$1'),
-  createRewrite(`(^|[^${ALIF}])${LAM}${ALIF}(${SHADDA}?${FATHA})`, `$1${LAM}$2${ALIF}`),
+  createRewrite(`(^|[^${ALIF}])${LAM}${ALIF}(${SHADDA}?[${FATHA}${DAGGER_ALIF}])`, `$1${LAM}$2${ALIF}`),
   // The silent waw of the name Amr.
   createRewrite(`([${DAMMATAN}${KASRATAN}])${WAW}$`, '$1'),
   // The alif of "ene" is long only at a stop.
@@ -115,7 +118,10 @@ const TURKISH_STYLE_REWRITES = [
   createRewrite(`${HA}[${LOW_DIAMOND}${SUBSCRIPT_ALIF}]$`, HA + KASRA + SMALL_YA),
   createRewrite(`${LOW_DIAMOND}(?!${DAGGER_ALIF})`, SUBSCRIPT_ALIF),
   // A long û with its damma on the waw (mazlûm), or sharing one waw with a hamza (hâtıûn).
-  createRewrite(`(?![${ALIF}${LAM}${WAW}${YA}])([${HAMZA}-${YA}])${WAW}${DAMMA}`, `$1${DAMMA}${WAW}`),
+  createRewrite(
+    `([${FATHA}-${SUKUN}](?![${ALIF}${WAW}${YA}])[${HAMZA}-${YA}])${WAW}${DAMMA}`,
+    `$1${DAMMA}${WAW}`,
+  ),
   createRewrite(`([${HAMZA_FORMS}]${DAMMA})(?=${NUN}${FATHA}$)`, `$1${WAW}`),
 ];
 
@@ -141,8 +147,9 @@ const REWRITES = [
     `${NAME_OF_GOD_START}${LAM}${SHADDA}?${FATHA}?${DAGGER_ALIF}?${NAME_OF_GOD_END}`,
     `$1${NAME_OF_GOD_LAM}`,
   ),
-  // The Uthmani text attaches the vocative yâ to the next word.
+  // The Uthmani text attaches the vocative yâ, and the hâ of "hâ entüm", to the next word.
   createRewrite(`^${CONJUNCTION}?${YA}${FATHA}${DAGGER_ALIF}(?!$)`, '$& '),
+  createRewrite(`^${HA}${FATHA}${DAGGER_ALIF}(?=[${HAMZA_FORMS}]${FATHA})`, '$& '),
 ];
 
 /** Rewrites a word in any supported spelling as the word or words that `parseWord` reads. */

@@ -32,9 +32,9 @@ const LONG_VOWEL_SIGNS = DAGGER_ALIF + SUBSCRIPT_ALIF + LOW_DIAMOND;
 const LETTER_WITH_SIGNS = new RegExp(`.[${FATHATAN}-${SUKUN}${LONG_VOWEL_SIGNS}${RECTANGULAR_ZERO}]*`, 'gu');
 const LONG_VOWEL_SIGN = new RegExp(`[${LONG_VOWEL_SIGNS}]`);
 const TANWIN = new RegExp(`[${FATHATAN}${DAMMATAN}${KASRATAN}]`);
-/** The text before the article's lam: a joining alif, or the prefix li or le, which replaces it. */
+/** The text before the article's lam: a joining alif, the prefix li or le, or nothing (26:176). */
 const ARTICLE_START = new RegExp(
-  `${JOINING_ALIF}$|^([${WAW}${FA}]${FATHA})?${LAM}${SHADDA}?[${KASRA}${FATHA}]$`,
+  `^$|${JOINING_ALIF}$|^([${WAW}${FA}]${FATHA})?${LAM}${SHADDA}?[${KASRA}${FATHA}]$`,
 );
 
 const VOWEL_BY_SIGN: Record<string, Vowel> = {
@@ -84,11 +84,11 @@ function getVowelLength(lengtheningText: string, previous: Sound): Sound['length
   return isPronounVowel ? 'longUnlessStop' : 'long';
 }
 
-/** The seat of tanwin, the alif of the plural and of "mie", and the waw of "hayât". */
-function isSilentLetter(letter: string, previous: Sound): boolean {
-  if (letter === ALIF) return previous.vowel !== null || previous.letter === WAW;
-  if (letter === ALIF_MAQSURA) return previous.hasTanwin;
-  return letter === WAW && previous.length === 'long';
+/** The seat of tanwin, the alif of the plural and of "mie", and a waw or ya after a dagger alif. */
+function isSilentLetter(text: string, previous: Sound): boolean {
+  if (text === ALIF) return previous.vowel !== null || previous.letter === WAW;
+  if (text === ALIF_MAQSURA) return previous.hasTanwin;
+  return (text === WAW || text === YA) && previous.length === 'long';
 }
 
 function parseSounds(word: string): Sound[] {
@@ -102,7 +102,7 @@ function parseSounds(word: string): Sound[] {
       previous.length = getVowelLength(text, previous);
       continue;
     }
-    if (isBare && previous && isSilentLetter(sound.letter, previous)) continue;
+    if (previous && isSilentLetter(text, previous)) continue;
     if (sound.letter === ALIF_MAQSURA) sound.letter = YA;
     if (isBare && sound.letter === LAM && ARTICLE_START.test(word.slice(0, index))) sound.role = 'articleLam';
     sounds.push(sound);
@@ -127,11 +127,10 @@ function resolveArticle(sounds: Sound[]): void {
   }
 }
 
-/** A shadda at a word's start or after a vowelless consonant marks tajwid: min rabbihim, abedtüm. */
-function removeAssimilation({ sounds, joinsPrevious }: Word): void {
+/** A shadda after a vowelless consonant marks tajwid: abedtüm. */
+function removeAssimilation(sounds: Sound[]): void {
   sounds.forEach((sound, index) => {
-    const isAssimilated = index === 0 ? !joinsPrevious : sounds[index - 1]?.vowel === null;
-    if (isAssimilated) sound.isDoubled = false;
+    if (sounds[index - 1]?.vowel === null) sound.isDoubled = false;
   });
 }
 
@@ -174,7 +173,7 @@ export function parseWord(text: string): Word {
   const word = { sounds, joinsPrevious: text.startsWith(JOINING_ALIF) || text.startsWith(LAM + SUKUN) };
   assertKnownLetters(sounds, text);
   resolveArticle(sounds);
-  removeAssimilation(word);
+  removeAssimilation(sounds);
   assertVocalised(word, text);
   lengthenPronoun(sounds);
   return word;

@@ -1,6 +1,6 @@
 import type { Vowel } from './sound';
 
-type ConsonantGroup = 'plain' | 'ra' | 'guttural' | 'uvular' | 'emphatic';
+export type ConsonantGroup = 'plain' | 'ra' | 'guttural' | 'uvular' | 'emphatic';
 
 export const CONSONANTS: Record<string, { latin: string; group: ConsonantGroup }> = {
   ء: { latin: "'", group: 'plain' },

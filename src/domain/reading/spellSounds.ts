@@ -1,7 +1,8 @@
-import { CONSONANTS, LONG_VOWELS, SHORT_VOWELS } from './rules';
+import { CONSONANTS, type ConsonantGroup, LONG_VOWELS, SHORT_VOWELS } from './rules';
 import { AYN, DAD, FA, HAMZA, KAF, RA, WAW } from './signs';
 import { getConsonants, type Sound } from './sound';
 
+const BACK_GROUPS: ConsonantGroup[] = ['guttural', 'uvular', 'emphatic'];
 const PREFIX_LETTERS = [WAW, FA, KAF];
 const ARD_STEM = HAMZA + RA + DAD;
 
@@ -11,33 +12,39 @@ function getConsonantRule({ letter }: Sound) {
   return rule;
 }
 
-function isBackConsonant(sound: Sound | undefined): boolean {
-  return sound !== undefined && !['plain', 'ra'].includes(getConsonantRule(sound).group);
+function isInGroup(sound: Sound | undefined, groups: ConsonantGroup[]): boolean {
+  return sound !== undefined && groups.includes(getConsonantRule(sound).group);
 }
 
-/** Whether the consonant after `sounds[index]` turns its e into a, or its ü into u. */
-function isColouredByNext(sounds: Sound[], index: number): boolean {
+/** Whether the consonants after `sounds[index]` turn its e into a, or its ü into u. */
+function isBackedByNext(sounds: Sound[], index: number): boolean {
   const [sound, next, afterNext] = sounds.slice(index, index + 3);
   if (!sound || !next || next.role === 'sunLetter') return false; // vessalâtü
   if (next.role === 'nameOfGod') return true; // hüvallâhü, rasûlullâh
-  if (next.letter === RA && next.vowel === null && afterNext) {
-    // furkân, ard
-    return sound.vowel === 'damma'
-      ? isBackConsonant(afterNext)
-      : getConsonants([sound, next, afterNext]) === ARD_STEM;
+  if (isInGroup(next, BACK_GROUPS)) {
+    if (sound.vowel === 'damma') return true; // muhammed
+    if (next.vowel === null || next.isDoubled) return true; // na'büdü, mağdûbi
+    const isPrefix = index === 0 && PREFIX_LETTERS.includes(sound.letter);
+    return isInGroup(next, ['emphatic']) && !isPrefix; // latîf, but vesaddeka
   }
-  if (!isBackConsonant(next)) return false;
-  if (sound.vowel === 'damma') return true; // muhammed
-  if (next.vowel === null || next.isDoubled) return true; // na'büdü, mağdûbi
-  const isPrefix = index === 0 && PREFIX_LETTERS.includes(sound.letter);
-  return getConsonantRule(next).group === 'emphatic' && !isPrefix; // latîf, but vesaddeka
+  if (next.vowel !== null || !afterNext) return false;
+  if (sound.vowel === 'fatha') return getConsonants([sound, next, afterNext]) === ARD_STEM;
+  return isInGroup(afterNext, next.letter === RA ? BACK_GROUPS : ['emphatic']); // furkân, sultân
+}
+
+/** Whether the consonant after `sounds[index]` turns its i into ı: rızk, sâdık, but likavmihî. */
+function isKasraBackedByNext(sounds: Sound[], index: number): boolean {
+  const next = sounds[index + 1];
+  if (next?.role === 'sunLetter' || !isInGroup(next, ['uvular', 'emphatic'])) return false;
+  return sounds[index]?.letter === RA || sounds[index - 1]?.length === 'long';
 }
 
 function spellVowel(sound: Sound, index: number, sounds: Sound[]): string {
   if (sound.vowel === null) return '';
   if (sound.length === 'long' || sound.length === 'longUnlessStop') return LONG_VOWELS[sound.vowel];
-  const { group } = getConsonantRule(sound);
-  const vowels = SHORT_VOWELS[group === 'plain' && isColouredByNext(sounds, index) ? 'guttural' : group];
+  const isBacked =
+    sound.vowel === 'kasra' ? isKasraBackedByNext(sounds, index) : isBackedByNext(sounds, index);
+  const vowels = SHORT_VOWELS[isBacked ? 'emphatic' : getConsonantRule(sound).group];
   return vowels[sound.vowel] + (sound.hasTanwin ? 'n' : '');
 }
 
