@@ -15,6 +15,8 @@ interface BaseDuaEntry {
 
 export interface QuranicDuaEntry extends BaseDuaEntry {
   range: VerseRange;
+  /** Replaces the edition's meaning, which covers whole verses only. */
+  meaning?: string;
 }
 
 export interface NarratedDuaEntry extends BaseDuaEntry {

@@ -21,6 +21,13 @@ test("does not call Ibn Majah's introduction a book", () => {
   expect(citation.ar).toBe('سنن ابن ماجه، المقدمة، باب ١٧ (رقم ٢٢٤)');
 });
 
+test('omits an unconfirmed chapter', () => {
+  expect(formatCitation({ ...narration, chapter: null })).toEqual({
+    tr: 'Buhârî, Deavât (no. 6306)',
+    ar: 'صحيح البخاري، كتاب الدعوات (رقم ٦٣٠٦)',
+  });
+});
+
 test('throws on an unknown book', () => {
   expect(() => formatCitation({ ...narration, book: 98 })).toThrow('Collection bukhari has no book 98');
 });

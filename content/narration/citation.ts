@@ -24,8 +24,10 @@ export function formatCitation({ collection, book, chapter, number }: Narration)
   if (!bookName) throw new Error(`Collection ${collection} has no book ${book}`);
 
   const arabicBookName = book === INTRODUCTION_BOOK_NUMBER ? bookName.ar : `كتاب ${bookName.ar}`;
+  const chapterLabel =
+    chapter === null ? { tr: '', ar: '' } : { tr: `, bab ${chapter}`, ar: `، باب ${chapter}` };
   return {
-    tr: `${name.tr}, ${bookName.tr}, bab ${chapter} (no. ${number})`,
-    ar: toArabicDigits(`${name.ar}، ${arabicBookName}، باب ${chapter} (رقم ${number})`),
+    tr: `${name.tr}, ${bookName.tr}${chapterLabel.tr} (no. ${number})`,
+    ar: toArabicDigits(`${name.ar}، ${arabicBookName}${chapterLabel.ar} (رقم ${number})`),
   };
 }

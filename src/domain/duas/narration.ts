@@ -7,7 +7,8 @@ export interface Narration {
   collection: HadithCollection;
   number: number;
   book: number;
-  chapter: number;
+  /** Null where the chapter cannot be confirmed; the citation then omits it. */
+  chapter: number | null;
   grade: Grade;
 }
 
