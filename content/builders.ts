@@ -8,11 +8,13 @@ import { buildJawshan } from './jawshan/build';
 import { buildNames } from './names/build';
 import { buildPlaces } from './places/build';
 import { buildQuran } from './quran/build';
+import { buildSearchIndexes } from './quran/searchIndexes';
 import { buildVirtues } from './virtues/build';
 import { buildVoluntaryPrayers } from './voluntary/build';
 
 export const BUILDERS: Builder[] = [
   buildQuran,
+  buildSearchIndexes,
   buildAdhan,
   buildClickSound,
   buildDuas,

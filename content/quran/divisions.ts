@@ -28,14 +28,13 @@ function groupIntoSegments(verses: VerseKey[]): VerseRange[] {
 }
 
 export function createSurahs(locations: VerseLocation[], isMeccan: (surah: number) => boolean): Surah[] {
-  return SURAH_NAMES.map(([turkishName, arabicTitle, ...aliases], index) => {
+  return SURAH_NAMES.map(([turkishName, arabicTitle], index) => {
     const number = index + 1;
     const { verses, firstVerse } = findDivision(locations, 'surah', number);
     return {
       number,
       name: { tr: turkishName, ar: arabicTitle.replace(VOWEL_MARKS, '') },
       arabicTitle,
-      aliases,
       verseCount: verses.length,
       revelation: isMeccan(number) ? 'meccan' : 'medinan',
       firstPage: firstVerse.page,

@@ -56,7 +56,7 @@ export const SURAH_NAMES: SurahNames[] = [
   ['Tûr', 'الطُّور'],
   ['Necm', 'النَّجْم'],
   ['Kamer', 'القَمَر'],
-  ['Rahmân', 'الرَّحْمَٰن', 'Errahmân'],
+  ['Rahmân', 'الرَّحْمَٰن', 'Errahmân', 'الرحمان'],
   ['Vâkıa', 'الوَاقِعَة'],
   ['Hadîd', 'الحَدِيد'],
   ['Mücâdele', 'المُجَادَلَة', 'Mücâdile'],

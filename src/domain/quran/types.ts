@@ -5,8 +5,6 @@ export interface Surah {
   name: LocalizedText;
   /** The vocalised Arabic name, for display in the Quran font. */
   arabicTitle: string;
-  /** Other names in common use, for search. */
-  aliases: string[];
   verseCount: number;
   revelation: 'meccan' | 'medinan';
   firstPage: number;

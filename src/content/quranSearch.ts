@@ -1,0 +1,35 @@
+import { findHighlights, type TextRange } from '../domain/quran/search/fullText';
+import { runSearch, type SearchResult, type VerseHit } from '../domain/quran/search/search';
+import type { SelectableEdition, Verse, VerseMeaning } from '../domain/quran/types';
+import { getVerse, getVerseMeaning, listEditions, listSurahs } from './quran';
+
+export interface HitDetails {
+  verse: Verse;
+  /** From the edition that matched, which can differ from the preferred one. */
+  meaning: VerseMeaning;
+  /** Offsets into `meaning.text`. */
+  highlights: TextRange[];
+}
+
+const INDEX_LOADERS: Record<VerseHit['matchedIn'], () => string[]> = {
+  arabic: () => require('../../assets/content/quran-search/arabic.json'),
+  elmalili: () => require('../../assets/content/quran-search/elmalili.json'),
+  rowwad: () => require('../../assets/content/quran-search/rowwad.json'),
+};
+
+/** Reads only the indexes. No surah file is parsed. */
+export function searchQuran(query: string, preferredEdition: SelectableEdition): SearchResult {
+  return runSearch(query, {
+    surahs: listSurahs(),
+    surahNameKeys: require('../../assets/content/quran-search/surah-names.json'),
+    editions: [...new Set([preferredEdition, ...listEditions()])],
+    loadIndex: (name) => INDEX_LOADERS[name](),
+  });
+}
+
+/** Parses the hit's surah, so call it only for rendered rows. */
+export function getHitDetails(hit: VerseHit, query: string, preferredEdition: SelectableEdition): HitDetails {
+  const verse = getVerse(hit);
+  const meaning = getVerseMeaning(verse, hit.matchedIn === 'arabic' ? preferredEdition : hit.matchedIn);
+  return { verse, meaning, highlights: findHighlights(meaning.text, query) };
+}
