@@ -1,0 +1,10 @@
+import { KERAHAT_NARRATION } from '../voluntary/kerahat';
+import { OCCASIONAL_PRAYERS } from '../voluntary/occasionalPrayers';
+import { TIMED_PRAYERS } from '../voluntary/timedPrayers';
+import { verifyNarratedTexts } from './narration';
+import type { VerificationResult } from './result';
+
+export function verifyVoluntaryPrayers(referenceDirectory: string): VerificationResult {
+  const sources = [...TIMED_PRAYERS, ...OCCASIONAL_PRAYERS].map(({ id, source }) => ({ id, ...source }));
+  return verifyNarratedTexts([...sources, { id: 'kerahat', ...KERAHAT_NARRATION }], referenceDirectory);
+}
