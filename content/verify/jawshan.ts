@@ -16,9 +16,13 @@ function readJson<Data>(...pathSegments: string[]): Data {
   return JSON.parse(readFileSync(path.join(...pathSegments), 'utf8'));
 }
 
-/** The sequence of letters, then the sequence of marks: the build's encoding rules preserve both. */
+/** The sequence of letters, then the sequence of marks, with equivalent signs unified. */
 function toComparisonKey(arabic: string): string {
-  const text = arabic.replaceAll('\u06EA', '\u0656').replaceAll('\u0649', '\u064A').normalize('NFD');
+  const text = arabic
+    .replaceAll('\u06EA', '\u0656')
+    .replaceAll('\u0649', '\u064A')
+    .replaceAll('\u0670\u0653', '\u064E\u0653')
+    .normalize('NFD');
   // NFD splits off a hamza (U+0654), which counts as a letter here.
   return text.replace(/[^\p{L}\u0654]/gu, '') + text.replace(/[\P{M}\u0654]/gu, '');
 }
