@@ -32,6 +32,7 @@ const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
 const LATITUDE_STEP = 0.5;
 /** Exceeds imsak's largest change between two days, so isha also precedes the next day's imsak. */
 const MIN_ISHA_DURATION_MS = 30 * MS_PER_MINUTE;
+const MAX_HALF_DAY_DIFFERENCE_MS = 30 * MS_PER_MINUTE;
 
 function createParameters(
   method: AdhanMethodId,
@@ -47,6 +48,21 @@ function createParameters(
     parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_MINUTES;
   }
   return parameters;
+}
+
+function toTimestamps(result: PrayerTimes): DayTimestamps {
+  return mapTimes((name) => {
+    const timestamp = result[name === 'imsak' ? 'fajr' : name].getTime();
+    // adhan rounds the seconds but keeps the milliseconds.
+    return Math.floor(timestamp / MS_PER_MINUTE) * MS_PER_MINUTE;
+  });
+}
+
+/** adhan's interpolation can miss sunrise or sunset by hours when the sun barely sets. */
+function isDaylightSymmetric({ sunrise, dhuhr, sunset }: PrayerTimes): boolean {
+  const morningMs = dhuhr.getTime() - sunrise.getTime();
+  const afternoonMs = sunset.getTime() - dhuhr.getTime();
+  return Math.abs(morningMs - afternoonMs) <= MAX_HALF_DAY_DIFFERENCE_MS;
 }
 
 /** Also false if a time is NaN, which is how adhan reports a missing sunrise or sunset. */
@@ -72,8 +88,8 @@ export function computeAdhanTimes(method: AdhanMethodId, region: Region, date: I
   for (let absoluteLat = Math.abs(region.lat); absoluteLat >= 0; absoluteLat -= LATITUDE_STEP) {
     const coordinates = new Coordinates(Math.sign(region.lat) * absoluteLat, region.lon);
     const result = new PrayerTimes(coordinates, deviceNoon, parameters);
-    const timestamps = mapTimes((name) => result[name === 'imsak' ? 'fajr' : name].getTime());
-    if (areTimesOrdered(timestamps)) return timestamps;
+    const timestamps = toTimestamps(result);
+    if (isDaylightSymmetric(result) && areTimesOrdered(timestamps)) return timestamps;
   }
   throw new RangeError(`No ${method} times for lat=${region.lat}, lon=${region.lon}, date=${date}`);
 }

@@ -33,20 +33,28 @@ function getAsrMinutesFromNoon(sun: SolarDay, rule: AsrRule): number {
   return getMinutesFromNoon(sun, atan2(1, SHADOW_FACTORS[rule] + tan(noonZenithAngle)));
 }
 
-/** The times of one day with temkin, before takdir. */
-export function computeDiyanetDay(parameters: DiyanetParameters, date: IsoDate): DiyanetDay {
-  const sun = getSolarDay(parameters, date);
-  const dawnToNoon = getMinutesFromNoon(sun, -IMSAK_ANGLE);
+/** Sunrise, dhuhr and maghrib with temkin. */
+export function computeDaylight(sun: SolarDay): Pick<DiyanetDay, 'sunrise' | 'dhuhr' | 'maghrib'> {
   const halfDay = getMinutesFromNoon(sun, HORIZON_ALTITUDE);
   const sunrise = sun.noon - halfDay + TEMKIN.sunrise;
   const dhuhr = sun.noon + TEMKIN.dhuhr;
   const maghrib = sun.noon + halfDay + TEMKIN.maghrib;
   return {
-    imsak: sun.noon - dawnToNoon,
     sunrise: dhuhr - clampHalfDay(dhuhr - sunrise),
     dhuhr,
-    asr: Math.max(dhuhr, sun.noon + getAsrMinutesFromNoon(sun, parameters.asr) + TEMKIN.asr),
     maghrib: dhuhr + clampHalfDay(maghrib - dhuhr),
+  };
+}
+
+/** The times of one day with temkin, before takdir. */
+export function computeDiyanetDay(parameters: DiyanetParameters, date: IsoDate): DiyanetDay {
+  const sun = getSolarDay(parameters, date);
+  const daylight = computeDaylight(sun);
+  const dawnToNoon = getMinutesFromNoon(sun, -IMSAK_ANGLE);
+  return {
+    ...daylight,
+    imsak: sun.noon - dawnToNoon,
+    asr: Math.max(daylight.dhuhr, sun.noon + getAsrMinutesFromNoon(sun, parameters.asr) + TEMKIN.asr),
     isha: sun.noon + getMinutesFromNoon(sun, -parameters.ishaAngle),
     hasDawn: dawnToNoon < MINUTES_PER_DAY / 2,
   };

@@ -36,19 +36,19 @@ function applyTransition(days: DiyanetDay[], coreDay: DiyanetDay): void {
     const startIndex = days.findIndex((day) => direction * (day[name] - threshold) > 0);
     if (startIndex === -1) continue;
     const transitionDays = days.slice(startIndex);
-    const step = (direction * TRANSITION_MINUTES) / (transitionDays.length + 1);
+    const step = (direction * TRANSITION_MINUTES) / transitionDays.length;
     transitionDays.forEach((day, index) => {
-      day[name] = threshold + step * (index + 1);
+      day[name] = threshold + step * index;
     });
   }
 }
 
-/** Holds each time constant where it would reverse. `days` run towards the summer solstice. */
+/** Holds each time constant where it would reverse. `days` run away from the summer solstice. */
 function enforceMonotonicTimes(days: DiyanetDay[]): void {
   for (const name of ['imsak', 'sunrise', 'maghrib', 'isha'] as const) {
     days.forEach((day, index) => {
       const previous = days[index - 1];
-      if (previous && SUMMER_DIRECTION[name] * (day[name] - previous[name]) < 0) day[name] = previous[name];
+      if (previous && SUMMER_DIRECTION[name] * (day[name] - previous[name]) > 0) day[name] = previous[name];
     });
   }
 }
@@ -75,10 +75,10 @@ export function applyTakdir(realDays: DiyanetDay[], solsticeIndex: number, lat: 
   applyTransition(days.slice(0, firstCoreIndex), getDayAt(days, firstCoreIndex));
   applyTransition(days.slice(lastCoreIndex + 1).reverse(), getDayAt(days, lastCoreIndex));
   if (Math.abs(lat) > MONOTONIC_MIN_LATITUDE) {
-    enforceMonotonicTimes(days.slice(solsticeIndex - MONOTONIC_DAYS_BEFORE_SOLSTICE, solsticeIndex + 1));
-    enforceMonotonicTimes(
-      days.slice(solsticeIndex, solsticeIndex + MONOTONIC_DAYS_AFTER_SOLSTICE + 1).reverse(),
-    );
+    const springDays = days.slice(solsticeIndex - MONOTONIC_DAYS_BEFORE_SOLSTICE, solsticeIndex + 1);
+    const summerDays = days.slice(solsticeIndex, solsticeIndex + MONOTONIC_DAYS_AFTER_SOLSTICE + 1);
+    enforceMonotonicTimes(springDays.reverse());
+    enforceMonotonicTimes(summerDays);
   }
   return days;
 }

@@ -7,13 +7,27 @@ import type { Region } from './types';
 const MAX_CACHED_OFFSETS = 2000;
 const midnightOffsetCache = new Map<string, number>();
 
-/** Hermes rejects some IANA names. Check a zone before storing it: the other functions here throw. */
-export function isTimeZoneSupported(tz: string): boolean {
-  return !Number.isNaN(tzOffset(tz, new Date(0)));
+/** Hermes accepts only names that the system lists, and iOS lists some zones under a former name. */
+const FORMER_ZONE_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+/** NaN if the runtime rejects `tz`. */
+function queryOffset(timestamp: number, tz: string): number {
+  const offset = tzOffset(tz, new Date(timestamp));
+  const formerName = FORMER_ZONE_NAMES[tz];
+  return Number.isNaN(offset) && formerName ? tzOffset(formerName, new Date(timestamp)) : offset;
 }
 
-function readOffset(timestamp: number, tz: string): number {
-  const offset = tzOffset(tz, new Date(timestamp));
+/** Hermes rejects some IANA names. Check a zone before storing it: the other functions here throw. */
+export function isTimeZoneSupported(tz: string): boolean {
+  return !Number.isNaN(queryOffset(0, tz));
+}
+
+function requireOffset(timestamp: number, tz: string): number {
+  const offset = queryOffset(timestamp, tz);
   if (Number.isNaN(offset)) throw new RangeError(`Unsupported time zone: tz="${tz}", timestamp=${timestamp}`);
   return offset;
 }
@@ -24,7 +38,7 @@ function getMidnightOffset(epochDay: number, tz: string): number {
   let offset = midnightOffsetCache.get(key);
   if (offset === undefined) {
     if (midnightOffsetCache.size >= MAX_CACHED_OFFSETS) midnightOffsetCache.clear();
-    offset = readOffset(epochDay * MS_PER_DAY, tz);
+    offset = requireOffset(epochDay * MS_PER_DAY, tz);
     midnightOffsetCache.set(key, offset);
   }
   return offset;
@@ -33,7 +47,7 @@ function getMidnightOffset(epochDay: number, tz: string): number {
 function getOffsetMinutes(timestamp: number, tz: string): number {
   const epochDay = Math.floor(timestamp / MS_PER_DAY);
   const offset = getMidnightOffset(epochDay, tz);
-  return offset === getMidnightOffset(epochDay + 1, tz) ? offset : readOffset(timestamp, tz);
+  return offset === getMidnightOffset(epochDay + 1, tz) ? offset : requireOffset(timestamp, tz);
 }
 
 /** The wall clock reading in `tz`, encoded as a UTC timestamp. */
