@@ -42,3 +42,9 @@ export function listHijriMonthDates(month: HijriMonth): IsoDate[] {
   const dayCount = getStartEpochDay(monthIndex + 1) - getStartEpochDay(monthIndex);
   return listDates(toCivilDate({ ...month, day: 1 }), dayCount);
 }
+
+/** The Ramadan that contains `date`, or else the next one. */
+export function getCurrentOrNextRamadan(date: IsoDate): HijriMonth {
+  const { year, month } = toHijri(date);
+  return { year: month > RAMADAN ? year + 1 : year, month: RAMADAN };
+}
