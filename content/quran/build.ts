@@ -34,7 +34,7 @@ function createVerse(context: BuildContext, source: TanzilVerse & VerseLocation)
 
 /** Metro resolves only literal paths, so each surah needs its own `require` call. */
 function createLoaderModule(surahs: Surah[]): string {
-  const loaders = surahs.map((surah) => `  () => require('./${surah.number}.json'),\n`);
+  const loaders = surahs.map((surah) => `  () => require('../quran/${surah.number}.json'),\n`);
   return `module.exports = [\n${loaders.join('')}];\n`;
 }
 
@@ -52,7 +52,7 @@ export async function buildQuran(context: BuildContext): Promise<void> {
     const surahVerses = verses.filter((verse) => verse.surah === surah.number);
     context.writeJson(`quran/${surah.number}.json`, surahVerses);
   }
-  context.writeFile('quran/loaders.js', createLoaderModule(surahs));
+  context.writeFile('quran-metadata/loaders.js', createLoaderModule(surahs));
   context.writeJson('quran-metadata/surahs.json', surahs);
   context.writeJson('quran-metadata/juz.json', createJuzList(sources));
   context.writeJson('quran-metadata/pages.json', createPages(sources));

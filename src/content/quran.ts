@@ -41,7 +41,7 @@ export function listEditions(): SelectableEdition[] {
 
 /** Parses the surah's file on first use. */
 export function getVerses(surah: number): Verse[] {
-  const loaders: (() => Verse[])[] = require('../../assets/content/quran/loaders');
+  const loaders: (() => Verse[])[] = require('../../assets/content/quran-metadata/loaders');
   const loadVerses = getByNumber(loaders, surah, 'surah');
   return loadVerses();
 }
