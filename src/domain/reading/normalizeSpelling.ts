@@ -82,7 +82,7 @@ const SIGN_REWRITES = [
 const UTHMANI_REWRITES = [
   // A shadda on a word's first letter marks tajwid: min rabbihim.
   createRewrite(`^(.)${SHADDA}`, '$1'),
-  createRewrite(`.${ROUNDED_ZERO}`, ''),
+  createRewrite(`[${ALIF}${WAW}${YA}${ALIF_MAQSURA}]${ROUNDED_ZERO}`, ''),
   createRewrite(ALIF + TASHIL, HAMZA + FATHA),
   createRewrite(SAD + SMALL_SEEN, SEEN),
   createRewrite(SMALL_NUN, NUN),
@@ -98,6 +98,9 @@ const ORDINARY_REWRITES = [
   createRewrite(`${ALIF}${SUKUN}${LAM}(?!${VOWEL_SIGN})`, ALIF + LAM + SUKUN),
   createRewrite(`([${ALIF}${ALIF_MAQSURA}])(${SHADDA}?${FATHATAN})`, '$2$1'),
   createRewrite(`(^|[^${ALIF}])${LAM}${ALIF}(${SHADDA}?[${FATHA}${DAGGER_ALIF}])`, `$1${LAM}$2${ALIF}`),
+  // The kasra of a lam is often omitted in lillâh, and in the article before a joining alif.
+  createRewrite(`^${CONJUNCTION}?${LAM}(?=${LAM})`, `$&${KASRA}`),
+  createRewrite(`(${PREFIXES}${ALIF}${LAM})${SUKUN}?(?=${ALIF}${CLOSING_CONSONANT})`, `$1${KASRA}`),
   // The silent waw of the name Amr.
   createRewrite(`([${DAMMATAN}${KASRATAN}])${WAW}$`, '$1'),
   // The alif of "ene" is long only at a stop.

@@ -1,5 +1,5 @@
 import { NAME_OF_GOD_LAM } from './normalizeSpelling';
-import { CONSONANTS, LAM_INITIAL_VERBS, SHORT_HA_ENDINGS, SUN_LETTERS } from './rules';
+import { ASSIMILATED_PAIRS, LAM_INITIAL_VERBS, SHORT_HA_ENDINGS, SUN_LETTERS } from './rules';
 import {
   ALIF,
   ALIF_MAQSURA,
@@ -26,7 +26,8 @@ import {
   WAW,
   YA,
 } from './signs';
-import { createSound, getConsonants, type Sound, type Vowel, type Word } from './sound';
+import { getConsonants, type Sound, type Vowel, type Word } from './sound';
+import { assertKnownLetters, assertVocalised } from './validateWord';
 
 const LONG_VOWEL_SIGNS = DAGGER_ALIF + SUBSCRIPT_ALIF + LOW_DIAMOND;
 const LETTER_WITH_SIGNS = new RegExp(`.[${FATHATAN}-${SUKUN}${LONG_VOWEL_SIGNS}${RECTANGULAR_ZERO}]*`, 'gu');
@@ -116,13 +117,11 @@ function resolveArticle(sounds: Sound[]): void {
   const lam = sounds[index];
   const next = sounds[index + 1];
   if (!lam || !next) return;
-  if (next.isDoubled) {
+  const isSunLetter = SUN_LETTERS.includes(next.letter);
+  if (isSunLetter && next.isDoubled) {
     next.role ??= 'sunLetter';
     sounds.splice(index, 1);
-  } else if (
-    SUN_LETTERS.includes(next.letter) ||
-    LAM_INITIAL_VERBS.includes(getConsonants(sounds.slice(index)))
-  ) {
+  } else if (isSunLetter || LAM_INITIAL_VERBS.includes(getConsonants(sounds.slice(index)))) {
     lam.role = null;
   }
 }
@@ -130,7 +129,11 @@ function resolveArticle(sounds: Sound[]): void {
 /** A shadda after a vowelless consonant marks tajwid: abedtüm. */
 function removeAssimilation(sounds: Sound[]): void {
   sounds.forEach((sound, index) => {
-    if (sounds[index - 1]?.vowel === null) sound.isDoubled = false;
+    const previous = sounds[index - 1];
+    if (previous?.vowel !== null) return;
+    const isAssimilated =
+      previous.letter === sound.letter || ASSIMILATED_PAIRS.includes(previous.letter + sound.letter);
+    if (isAssimilated) sound.isDoubled = false;
   });
 }
 
@@ -146,31 +149,10 @@ function lengthenPronoun(sounds: Sound[]): void {
   if (last.vowel === pronounVowel && !hasArticle && !isException) last.length = 'longUnlessStop';
 }
 
-function assertVocalised({ sounds, joinsPrevious }: Word, text: string): void {
-  // The last letter may be in its pausal form.
-  const stem = sounds.slice(0, -1);
-  const lacksVowel =
-    sounds.every((sound) => sound.vowel === null) ||
-    (!joinsPrevious && sounds[0]?.vowel === null) ||
-    stem.some((sound, index) => {
-      const next = stem[index + 1];
-      return sound.vowel === null && (sound.isDoubled || next?.vowel === null);
-    });
-  if (lacksVowel) throw new Error(`Missing vowel sign in word "${text}"`);
-}
-
-function assertKnownLetters(sounds: Sound[], text: string): void {
-  // An alif remains only after a letter without a vowel sign, which assertVocalised reports.
-  const unknown = sounds.find(({ letter }) => !CONSONANTS[letter] && letter !== ALIF);
-  if (!unknown) return;
-  const codeUnit = unknown.letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
-  throw new Error(`Unknown character U+${codeUnit} in word "${text}"`);
-}
-
 /** Parses a word from `normalizeSpelling` into the sounds that it has in mid-phrase. */
 export function parseWord(text: string): Word {
   const sounds = parseSounds(text);
-  const word = { sounds, joinsPrevious: text.startsWith(JOINING_ALIF) || text.startsWith(LAM + SUKUN) };
+  const word = { sounds, joinsPrevious: text.startsWith(JOINING_ALIF) || text[1] === SUKUN };
   assertKnownLetters(sounds, text);
   resolveArticle(sounds);
   removeAssimilation(sounds);

@@ -36,6 +36,9 @@ export const CONSONANTS: Record<string, { latin: string; group: ConsonantGroup }
 
 export const SUN_LETTERS = 'تثدذرزسشصضطظلن';
 
+/** Different letters that the Uthmani text merges inside a word. */
+export const ASSIMILATED_PAIRS = ['دت', 'طت', 'قك'];
+
 /** A short vowel takes its colour from the group of its consonant. */
 export const SHORT_VOWELS: Record<ConsonantGroup, Record<Vowel, string>> = {
   plain: { fatha: 'e', kasra: 'i', damma: 'ü', imala: 'e' },

@@ -32,11 +32,13 @@ function isBackedByNext(sounds: Sound[], index: number): boolean {
   return isInGroup(afterNext, next.letter === RA ? BACK_GROUPS : ['emphatic']); // furkân, sultân
 }
 
-/** Whether the consonant after `sounds[index]` turns its i into ı: rızk, sâdık, but likavmihî. */
+/** Whether the consonants after `sounds[index]` turn its i into ı: rıdâ, rızk, sâdık, but likavm. */
 function isKasraBackedByNext(sounds: Sound[], index: number): boolean {
-  const next = sounds[index + 1];
-  if (next?.role === 'sunLetter' || !isInGroup(next, ['uvular', 'emphatic'])) return false;
-  return sounds[index]?.letter === RA || sounds[index - 1]?.length === 'long';
+  const [sound, next, afterNext] = sounds.slice(index, index + 3);
+  if (!sound || !next || next.role !== null) return false;
+  const groups: ConsonantGroup[] = ['uvular', 'emphatic'];
+  if (isInGroup(next, groups)) return sound.letter === RA || sounds[index - 1]?.length === 'long';
+  return sound.letter === RA && next.vowel === null && isInGroup(afterNext, groups);
 }
 
 function spellVowel(sound: Sound, index: number, sounds: Sound[]): string {
