@@ -27,6 +27,11 @@ test.each(['elmalili', 'rowwad'])('no %s meaning is empty or contains markup', (
   expect(texts.filter((text) => /^$|''|\n|\s\s|^\s|\s$|\d/.test(text))).toEqual([]);
 });
 
+test.each(['elmalili', 'rowwad'])('no %s meaning contains a known typo', (edition) => {
+  const texts = verses.map((verse) => getVerseMeaning(verse, edition).text);
+  expect(texts.filter((text) => /mağrifet|nefsiler|pegyamber|gelmişir|lerlerde/i.test(text))).toEqual([]);
+});
+
 test('no faulty verse is shown from Elmalılı', () => {
   expect(listVerseKeys('elmalili', 'elmalili').filter((key) => FAULTY_ELMALILI_VERSES.has(key))).toEqual([]);
 });

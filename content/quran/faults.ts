@@ -30,17 +30,33 @@ export const FAULTY_ELMALILI_VERSES = new Set([
   '23:61',
   '23:62',
   '23:63',
+  '28:69',
   '33:35',
   '34:3',
   '45:26',
   '46:3',
   '49:7',
   '57:10',
+  '67:13',
   '68:16',
   '78:1',
   '78:2',
   '89:12',
 ]);
+
+/** Markup faults and unambiguous typos, replaced wherever they occur in either edition. */
+export const TEXT_CORRECTIONS: [incorrect: string, correct: string][] = [
+  ["''", '"'],
+  ['\n"', '"'],
+  ['mağrifet', 'mağfiret'],
+  ['nefsiler', 'nefisler'],
+  ['dördürülüp', 'döndürülüp'],
+  ['Pegyamber', 'Peygamber'],
+  ['Göklerlerde', 'Göklerde'],
+  ['gelmişir', 'gelmiştir'],
+  ['O’nu onu', 'O’nu'],
+  ['yemiş etmişlerdi', 'yemin etmişlerdi'],
+];
 
 /** Model-translated from the Arabic, for the verses where the Rowwad package has a wrong or partial text. */
 export const ROWWAD_REPLACEMENTS: Record<string, string> = {

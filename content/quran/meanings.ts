@@ -4,7 +4,7 @@ import type { SelectableEdition, VerseKey, VerseMeaning } from '../../src/domain
 import { formatVerseKey } from '../../src/domain/quran/verseKey';
 import { cleanText } from '../../src/domain/text/normalize';
 import type { BuildContext } from '../context';
-import { FAULTY_ELMALILI_VERSES, ROWWAD_REPLACEMENTS } from './faults';
+import { FAULTY_ELMALILI_VERSES, ROWWAD_REPLACEMENTS, TEXT_CORRECTIONS } from './faults';
 
 interface ElmaliliRow {
   sure: number;
@@ -20,8 +20,10 @@ const MERGED_PAIR_PREFIX = /^\((\d+)-(\d+)\)/;
 const elmaliliCache = new WeakMap<Buffer, MeaningsByVerseKey>();
 let rowwadCache: MeaningsByVerseKey | undefined;
 
-function cleanMarkup(text: string): string {
-  return cleanText(text.replaceAll("''", '"').replaceAll('\n"', '"'));
+function correctText(text: string): string {
+  return cleanText(
+    TEXT_CORRECTIONS.reduce((result, [incorrect, correct]) => result.replaceAll(incorrect, correct), text),
+  );
 }
 
 function parseElmalili(file: Buffer): MeaningsByVerseKey {
@@ -34,7 +36,7 @@ function parseElmalili(file: Buffer): MeaningsByVerseKey {
     const coveredKeys = [formatVerseKey({ surah, ayah: fromAyah }), formatVerseKey({ surah, ayah: toAyah })];
     if (coveredKeys.some((key) => FAULTY_ELMALILI_VERSES.has(key))) continue;
 
-    const text = cleanMarkup(sourceText.replace(MERGED_PAIR_PREFIX, ''));
+    const text = correctText(sourceText.replace(MERGED_PAIR_PREFIX, ''));
     meanings.set(formatVerseKey({ surah, ayah }), { text, edition: 'elmalili', fromAyah, toAyah });
   }
   return meanings;
@@ -46,7 +48,7 @@ function loadRowwad(): MeaningsByVerseKey {
     const key = formatVerseKey({ surah, ayah });
     const replacement = ROWWAD_REPLACEMENTS[key];
     meanings.set(key, {
-      text: replacement ?? cleanMarkup(translation),
+      text: replacement ?? correctText(translation),
       edition: replacement ? 'vird' : 'rowwad',
       fromAyah: ayah,
       toAyah: ayah,
