@@ -30,6 +30,7 @@ describe('ordinary spelling', () => {
     ['the long pronoun', 'وَحْدَهُ لَا شَرِيكَ لَهُ', 'Vahdehû lâ şerîke leh'],
     ['a root ha', 'أَتَوَجَّهُ إِلَيْكَ', 'Eteveccehü ileyk'],
     ['a fatha typed after lam-alif', 'لاَ حَوْلَ', 'Lâ havl'],
+    ['a doubled ayn', 'مُنَعِّمُ', "Müna''im"],
     ['hüve at a stop', 'إِلَّا هُوَ', 'İllâ hû'],
   ])('reads %s', (_name, arabic, expected) => {
     expect(generateReading(arabic)).toBe(expected);

@@ -60,7 +60,7 @@ function needsApostrophe(sound: Sound, previous: Sound | undefined): boolean {
 
 function spellConsonant(sound: Sound, previous: Sound | undefined): string {
   const { latin } = getConsonantRule(sound);
-  if (sound.letter === HAMZA || sound.letter === AYN) return needsApostrophe(sound, previous) ? latin : '';
+  if ((sound.letter === HAMZA || sound.letter === AYN) && !needsApostrophe(sound, previous)) return '';
   return sound.isDoubled ? latin + latin : latin;
 }
 
