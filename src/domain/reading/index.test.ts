@@ -12,6 +12,7 @@ describe('ordinary spelling', () => {
     ['the name of God with a dagger alif', 'اللّٰهُ أَكْبَرُ', 'Allâhü ekber'],
     ['the name of God without signs', 'الْحَمْدُ للهِ', 'Elhamdü lillâh'],
     ['the name of God after yâ', 'يَا اللَّهُ', 'Yâ Allâh'],
+    ['the name of God repeated', 'اللَّهُ اللَّهُ رَبِّي', 'Allâhü Allâhü rabbî'],
     ['Allâhümme before a joining alif', 'اللَّهُمَّ اغْفِرْ لِي', 'Allâhümmağfir lî'],
     ['ilâh', 'لَا إِلَهَ إِلَّا اللَّهُ', 'Lâ ilâhe illallâh'],
     ['hâzâ', 'بِهَذَا', 'Bihâzâ'],

@@ -72,9 +72,9 @@ function applyLink(sounds: Sound[]): void {
   }
 }
 
-/** "Yâ Allâh" is the one phrase in which a joining alif keeps its vowel. */
-function isVocativeOfGod(previous: Sound[], sounds: Sound[]): boolean {
-  return sounds[0]?.role === 'nameOfGod' && getConsonants(previous) === YA;
+/** The name of God keeps its first vowel in "yâ Allâh" and "Allâhü Allâh". */
+function keepsStartVowel(previous: Sound[], sounds: Sound[]): boolean {
+  return sounds[0]?.role === 'nameOfGod' && [YA, HAMZA + LAM + HA].includes(getConsonants(previous));
 }
 
 function splitAfterArticles(run: Sound[]): Sound[][] {
@@ -102,7 +102,7 @@ export function joinWords(words: Word[]): Sound[][] {
     const previous = runs.at(-1);
     if (!word.joinsPrevious) {
       runs.push(sounds);
-    } else if (!previous || isVocativeOfGod(previous, sounds)) {
+    } else if (!previous || keepsStartVowel(previous, sounds)) {
       runs.push(applyStart(sounds));
     } else {
       applyLink(previous);
