@@ -27,6 +27,7 @@ describe('ordinary spelling', () => {
     ['the article before a joining alif', 'سَيِّدُ الاسْتِغْفَارِ', 'Seyyidülistiğfâr'],
     ['a sukun before a joining alif', 'مِنْ النَّارِ', 'Minennâr'],
     ['a tanwin before a joining alif', 'مُحَمَّدًا الْوَسِيلَةَ', 'Muhammedenil vesîleh'],
+    ['an initial hamza with a sukun', 'اللَّهُمَّ أْجُرْنِي', "Allâhümme'cürnî"],
     ['ibn without its alif', 'عِيسَى بْنُ مَرْيَمَ', 'Îsebnü meryem'],
     ['the long pronoun', 'وَحْدَهُ لَا شَرِيكَ لَهُ', 'Vahdehû lâ şerîke leh'],
     ['a root ha', 'أَتَوَجَّهُ إِلَيْكَ', 'Eteveccehü ileyk'],
