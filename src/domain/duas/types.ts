@@ -1,6 +1,6 @@
 import type { LocalizedText } from '../language';
 import type { MeaningEdition, VerseKey } from '../quran/types';
-import type { Narration } from './narration';
+import type { NarratedText, Narration } from './narration';
 
 /** The categories that also run in the counter as guided sequences. */
 export type SequenceId = 'tesbihat' | 'morning' | 'evening';
@@ -24,6 +24,8 @@ export type DuaCategoryId =
   | 'nature'
   | 'bereavement';
 
+export type NarrationSource = Pick<NarratedText, 'narration' | 'citation'>;
+
 export interface Dua {
   id: string;
   /** The primary category; others can list the dua too. */
@@ -34,8 +36,8 @@ export interface Dua {
   arabic: string;
   reading: string;
   meaning: string;
-  /** The editions to credit for `meaning`; `vird` is model-translated. */
-  meaningEditions: MeaningEdition[];
+  /** The edition to credit for `meaning`; `vird` is model-translated. */
+  meaningEdition: MeaningEdition;
   source: string;
   arabicSource: string;
   defaultCount?: number;
@@ -44,6 +46,8 @@ export interface Dua {
   verses?: (VerseKey & { arabic: string })[];
   /** When the dua is said, and whether its count or wording rests on custom. */
   note?: LocalizedText;
+  /** The narration that `note` cites. */
+  noteSource?: NarrationSource;
   /** A section heading within the primary category, such as a prophet's name. */
   group?: LocalizedText;
   /** Search terms that the title lacks. */
@@ -62,6 +66,6 @@ export interface DuaCategory {
   items: DhikrItem[];
   /** What the selection, order and counts rest on, where the items' own sources do not say. */
   note?: LocalizedText;
-  /** The narrations behind `note`. */
-  sources: { narration: Narration; citation: LocalizedText }[];
+  /** The narrations that place an item in this category, or give it its count here. */
+  sources: NarrationSource[];
 }

@@ -1,0 +1,73 @@
+import { foldArabicWords } from '../quran/search/searchKey';
+import type { Dua, DuaCategory } from './types';
+
+interface SearchKey {
+  words: string[];
+  /** The words without spaces, since people split and join transliterated words freely. */
+  joined: string;
+}
+
+/** Each dua's keys are ordered by relevance, titles first. */
+export type DuaIndex = { dua: Dua; titles: SearchKey[]; keys: SearchKey[] }[];
+
+// Folded words for "dua" and "for", which people type around a topic.
+const FILLER_WORDS = new Set(['dua', 'duasi', 'dualar', 'dualari', 'icin', 'okunacak', 'okunan', 'دعا']);
+const ARABIC_PREFIX = /^[وفب]?ال(?=..)/;
+const MIN_JOINED_LENGTH = 6;
+
+function createSearchKey(...texts: (string | undefined)[]): SearchKey {
+  const words = foldArabicWords(texts.join(' '))
+    .replace(/([a-z])\1+/g, '$1')
+    .split(' ')
+    .filter((word) => word !== '');
+  return { words, joined: words.join('') };
+}
+
+export function createDuaIndex(duas: Dua[], categories: DuaCategory[]): DuaIndex {
+  return duas.map((dua) => {
+    const titles = [dua.title, dua.arabicTitle];
+    const topics = [...titles, ...(dua.keywords ?? []), dua.group?.tr, dua.group?.ar];
+    const categoryTitles = categories
+      .filter(({ items }) => items.some(({ dhikrId }) => dhikrId === `dua:${dua.id}`))
+      .flatMap(({ title }) => [title.tr, title.ar]);
+    return {
+      dua,
+      titles: titles.map((title) => createSearchKey(title)),
+      keys: [
+        createSearchKey(...titles),
+        createSearchKey(...topics),
+        createSearchKey(...topics, ...categoryTitles),
+        createSearchKey(dua.reading, dua.arabic, dua.meaning),
+      ],
+    };
+  });
+}
+
+function containsTerm(key: SearchKey, term: string): boolean {
+  return key.words.some((word) => word.startsWith(term) || word.replace(ARABIC_PREFIX, '').startsWith(term));
+}
+
+/** Exact titles come first, then matches in titles, keywords, categories and the text itself. */
+export function searchDuaIndex(index: DuaIndex, query: string): Dua[] {
+  const { words, joined } = createSearchKey(query);
+  if (words.length === 0) return [];
+  const topicWords = words.filter((word) => !FILLER_WORDS.has(word));
+  const terms = [...new Set(topicWords.length > 0 ? topicWords : words)];
+
+  const matchesQuery = (key: SearchKey) =>
+    terms.every((term) => containsTerm(key, term)) ||
+    (joined.length >= MIN_JOINED_LENGTH && key.joined.includes(joined));
+
+  return index
+    .map(({ dua, titles, keys }, libraryIndex) => ({
+      dua,
+      libraryIndex,
+      isExact: titles.some((title) => title.joined === joined),
+      rank: keys.findIndex(matchesQuery),
+    }))
+    .filter(({ rank }) => rank !== -1)
+    .sort(
+      (a, b) => Number(b.isExact) - Number(a.isExact) || a.rank - b.rank || a.libraryIndex - b.libraryIndex,
+    )
+    .map(({ dua }) => dua);
+}
