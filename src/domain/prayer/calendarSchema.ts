@@ -32,7 +32,7 @@ export const calendarResponseSchema = z.array(prayerDaySchema).min(1);
 
 /** The query string of GET /calendar/{regionId}. */
 export const calendarQuerySchema = z.object({
-  from: dateSchema.optional(),
+  from: dateSchema.refine((date) => !date.startsWith('0000'), 'must not be in year 0').optional(),
   months: z.coerce
     .number({ error: `must be an integer from 1 to ${MAX_CALENDAR_MONTHS}` })
     .int()

@@ -1,0 +1,13 @@
+import { createDiyanetSource } from './calendar/diyanet/source';
+import { closeOnSignal, exitWithError } from './lifecycle';
+import { readProductionSettings } from './settings';
+import { startServer } from './startServer';
+
+async function main(): Promise<void> {
+  const settings = readProductionSettings(process.env);
+  const clock = { now: Date.now };
+  const calendarSource = createDiyanetSource(settings.diyanet, clock);
+  closeOnSignal(await startServer(settings.server, { clock, calendarSource }));
+}
+
+main().catch(exitWithError);
