@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerCalendarRoutes } from './calendar/routes';
@@ -23,7 +23,7 @@ export async function startServer(settings: ServerSettings, services: ServerServ
   const app = Fastify({
     logger: { level: settings.logLevel },
     // An access log would link each client's address to a district.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies.length > 0 ? settings.trustedProxies : false,
   });

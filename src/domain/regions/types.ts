@@ -1,10 +1,5 @@
 import type { LocalizedText } from '../language';
-import type { Region } from '../prayer/types';
-
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+import type { Coordinates, Region } from '../prayer/types';
 
 /** A region with everything needed to display it, so a persisted one needs no table lookup. */
 export interface NamedRegion extends Region {
@@ -17,6 +12,9 @@ export interface NamedRegion extends Region {
   /** True for a district that has no calendar of its own. */
   usesProvinceCalendar?: boolean;
 }
+
+/** The official name of a province's central district. Metropolitan provinces have none. */
+export const CENTRAL_DISTRICT_NAME = 'Merkez';
 
 export interface Province {
   /** The two-digit licence plate code. */
@@ -32,11 +30,12 @@ export interface ProvinceRecord extends Province, Coordinates {
 
 export interface DistrictRecord extends Coordinates {
   name: string;
+  arabicName?: string;
   /** Absent when the district uses the province centre's calendar. */
   calendarId?: string;
 }
 
-/** The id is the GeoNames id. A localized name is null where the international name is used. */
+/** The id is the GeoNames id. Only well-known cities have localized names. */
 export type CityRecord = [
   id: number,
   name: string,
@@ -44,15 +43,17 @@ export type CityRecord = [
   lat: number,
   lon: number,
   tz: string,
-  turkishName?: string | null,
-  arabicName?: string | null,
+  turkishName?: string,
+  arabicName?: string,
+  searchAlias?: string,
 ];
 
 /** places/world.json. Cities are in descending order of population. */
 export interface WorldTable {
   countryNames: Record<string, LocalizedText>;
   cities: CityRecord[];
+  suggestedCities: CityRecord[];
 }
 
-/** places/border.json: settlements on both sides of Turkey's border, as [lat, lon]. */
-export type BorderTable = Record<'inside' | 'outside', [lat: number, lon: number][]>;
+/** places/border.json: settlements on both sides of Turkey's border. */
+export type BorderTable = Record<'inside' | 'outside', Coordinates[]>;

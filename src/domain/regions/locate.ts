@@ -1,0 +1,37 @@
+import type { Coordinates } from '../prayer/types';
+import { findNearestPoint, getDistanceKm } from './distance';
+import { toPortableTimeZone } from './portableTimeZone';
+import type { BorderTable, NamedRegion } from './types';
+
+/** A position farther than this from every district centre is outside Turkey. */
+export const MAX_DISTRICT_DISTANCE_KM = 60;
+/** A city is nearby when it is at most this much farther away than the nearest city. */
+const NEARBY_MARGIN_KM = 100;
+
+/** The nearest district, or null if `position` is outside Turkey. The nearest settlement decides the country. */
+export function locateDistrict(position: Coordinates, districts: NamedRegion[], border: BorderTable): NamedRegion | null {
+  const { point: district, distanceKm } = findNearestPoint(districts, position);
+  if (distanceKm > MAX_DISTRICT_DISTANCE_KM) return null;
+
+  const insideDistanceKm = Math.min(distanceKm, findNearestPoint(border.inside, position).distanceKm);
+  return insideDistanceKm <= findNearestPoint(border.outside, position).distanceKm ? district : null;
+}
+
+/** A region at `position`, named after the nearest city. */
+export function createDeviceRegion(position: Coordinates, cities: NamedRegion[], deviceTimeZone: string): NamedRegion {
+  const { point: nearestCity, distanceKm } = findNearestPoint(cities, position);
+
+  // The nearest city may be across a time zone boundary.
+  const timeZone = toPortableTimeZone(deviceTimeZone);
+  const isDeviceZoneNearby = cities.some(
+    (city) => city.tz === timeZone && getDistanceKm(position, city) <= distanceKm + NEARBY_MARGIN_KM,
+  );
+
+  return {
+    ...nearestCity,
+    ...position,
+    id: `device-${nearestCity.id}`,
+    kind: 'device',
+    tz: isDeviceZoneNearby ? timeZone : nearestCity.tz,
+  };
+}
