@@ -66,7 +66,10 @@ export function readServerSettings(environment: Environment): ServerSettings {
   return toServerSettings(parseEnvironment(serverSchema, environment));
 }
 
-export function readProductionSettings(environment: Environment): { server: ServerSettings; diyanet: DiyanetSettings } {
+export function readProductionSettings(environment: Environment): {
+  server: ServerSettings;
+  diyanet: DiyanetSettings;
+} {
   const variables = parseEnvironment(productionSchema, environment);
   return {
     server: toServerSettings(variables),

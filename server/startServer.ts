@@ -19,7 +19,10 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function startServer(settings: ServerSettings, services: ServerServices): Promise<RunningServer> {
+export async function startServer(
+  settings: ServerSettings,
+  services: ServerServices,
+): Promise<RunningServer> {
   const app = Fastify({
     logger: { level: settings.logLevel },
     // An access log would link each client's address to a district.

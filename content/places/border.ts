@@ -10,7 +10,8 @@ const KM_PER_DEGREE_OF_LATITUDE = 111;
 function selectPointsNear(points: Coordinates[], targets: Coordinates[], radiusKm: number): Coordinates[] {
   // The latitude test skips most of the slower distance calculations.
   const isWithinRadius = (point: Coordinates, target: Coordinates) =>
-    Math.abs(point.lat - target.lat) * KM_PER_DEGREE_OF_LATITUDE <= radiusKm && getDistanceKm(point, target) <= radiusKm;
+    Math.abs(point.lat - target.lat) * KM_PER_DEGREE_OF_LATITUDE <= radiusKm &&
+    getDistanceKm(point, target) <= radiusKm;
 
   return points
     .filter((point) => targets.some((target) => isWithinRadius(point, target)))

@@ -21,7 +21,9 @@ function locateTown(name: string, towns: NamedPoint[], districtPoints: NamedPoin
   const districtPoint = districtPoints.find(hasName);
 
   const point =
-    districtPoint && namesakes.length > 1 ? findNearestPoint(namesakes, districtPoint).point : (namesakes[0] ?? districtPoint);
+    districtPoint && namesakes.length > 1
+      ? findNearestPoint(namesakes, districtPoint).point
+      : (namesakes[0] ?? districtPoint);
   if (!point) throw new Error(`No coordinates for ${name}`);
   return { lat: point.lat, lon: point.lon };
 }

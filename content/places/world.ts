@@ -19,7 +19,9 @@ function getPlainName({ name, country }: City): string {
 /** The first city that matches a "<country code>/<name>" key. */
 function findCity(cities: City[], key: string): City {
   const [country, name = ''] = key.split('/');
-  const city = cities.find((candidate) => candidate.country === country && foldText(candidate.name) === foldText(name));
+  const city = cities.find(
+    (candidate) => candidate.country === country && foldText(candidate.name) === foldText(name),
+  );
   if (!city) throw new Error(`No city matches the key ${key}`);
   return city;
 }
@@ -54,13 +56,19 @@ export function buildWorldTable(): WorldTable {
     .filter(({ country }) => country !== 'TR')
     .sort((first, second) => second.population - first.population);
 
-  const localizedNames = new Map(Object.entries(CITY_NAMES).map(([key, names]) => [findCity(candidates, key), names]));
+  const localizedNames = new Map(
+    Object.entries(CITY_NAMES).map(([key, names]) => [findCity(candidates, key), names]),
+  );
   const timeZoneCities = selectCityPerTimeZone(candidates, timeZonesByCountry);
-  const cities = candidates.filter((city) => isMajorCity(city) || localizedNames.has(city) || timeZoneCities.has(city));
+  const cities = candidates.filter(
+    (city) => isMajorCity(city) || localizedNames.has(city) || timeZoneCities.has(city),
+  );
 
   /** Adds the state or province to a name that occurs twice in one country. */
   function getDistinctName(city: City): string {
-    const hasNamesake = cities.some((other) => other !== city && other.name === city.name && other.country === city.country);
+    const hasNamesake = cities.some(
+      (other) => other !== city && other.name === city.name && other.country === city.country,
+    );
     const divisionName = divisionNames.get(`${city.country}.${city.adminCode}`);
     return hasNamesake && divisionName ? `${getPlainName(city)} (${divisionName})` : getPlainName(city);
   }

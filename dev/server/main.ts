@@ -13,7 +13,10 @@ async function main(): Promise<void> {
     return;
   }
 
-  const server = await startServer(settings, { clock: { now: Date.now }, calendarSource: computedCalendarSource });
+  const server = await startServer(settings, {
+    clock: { now: Date.now },
+    calendarSource: computedCalendarSource,
+  });
   closeOnSignal(server);
   console.log(`API listening at ${server.url}`);
 }

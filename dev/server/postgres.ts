@@ -16,7 +16,10 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 
 /** Runs one statement on its own connection and returns the rows. */
 export async function runQuery(databaseUrl: string, statement: string): Promise<unknown[]> {
-  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await client.connect();
     return (await client.query(statement)).rows;

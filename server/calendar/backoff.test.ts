@@ -8,7 +8,9 @@ test('allows the first fetch at once', () => {
 });
 
 test('waits longer after each fetch', () => {
-  expect([[0], [0, 0], [0, 0, 0]].map((times) => getNextFetchTime(times) / MS_PER_MINUTE)).toEqual([2, 10, 60]);
+  expect([[0], [0, 0], [0, 0, 0]].map((times) => getNextFetchTime(times) / MS_PER_MINUTE)).toEqual([
+    2, 10, 60,
+  ]);
 });
 
 test('after ten fetches, waits until the first leaves the quota window', () => {

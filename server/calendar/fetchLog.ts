@@ -33,7 +33,11 @@ export class FetchLog {
   }
 
   async finishFetch(id: number): Promise<void> {
-    await this.database.updateTable('calendarFetches').set({ isFinished: true }).where('id', '=', id).execute();
+    await this.database
+      .updateTable('calendarFetches')
+      .set({ isFinished: true })
+      .where('id', '=', id)
+      .execute();
   }
 
   async hasActiveFetch(regionId: string): Promise<boolean> {

@@ -30,7 +30,9 @@ export class CalendarRefresher {
 
   async needsRefresh(regionId: string): Promise<boolean> {
     const today = getTodayInTurkey(this.services.clock);
-    return (await this.repository.countDays(regionId, today, MIN_UPCOMING_DAY_COUNT)) < MIN_UPCOMING_DAY_COUNT;
+    return (
+      (await this.repository.countDays(regionId, today, MIN_UPCOMING_DAY_COUNT)) < MIN_UPCOMING_DAY_COUNT
+    );
   }
 
   /** Fetches the calendar if it needs a refresh and the backoff allows one. Logs errors and never rejects. */

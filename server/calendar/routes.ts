@@ -25,7 +25,11 @@ const schema = {
 };
 
 function sendCalendar(request: FastifyRequest, reply: FastifyReply, response: EncodedResponse): void {
-  reply.headers({ 'cache-control': 'public, max-age=3600', etag: `W/${response.etag}`, vary: 'Accept-Encoding, Origin' });
+  reply.headers({
+    'cache-control': 'public, max-age=3600',
+    etag: `W/${response.etag}`,
+    vary: 'Accept-Encoding, Origin',
+  });
 
   if (request.headers['if-none-match']?.includes(response.etag)) {
     reply.code(304).send();
@@ -36,7 +40,11 @@ function sendCalendar(request: FastifyRequest, reply: FastifyReply, response: En
   }
 }
 
-export function registerCalendarRoutes(app: FastifyInstance, database: Database, services: ServerServices): void {
+export function registerCalendarRoutes(
+  app: FastifyInstance,
+  database: Database,
+  services: ServerServices,
+): void {
   const { calendarSource, clock } = services;
   const knownRegionIds = new Set(listCalendarIds());
   const repository = new DayRepository(database, calendarSource.label);

@@ -1,7 +1,14 @@
 import { createCityRegion, createProvinceRegions } from '../domain/regions/createRegion';
 import { createDeviceRegion, locateDistrict } from '../domain/regions/locate';
 import { createSearchIndex, type SearchEntry, searchRegions } from '../domain/regions/search';
-import { type BorderTable, CENTRAL_DISTRICT_NAME, type NamedRegion, type Province, type ProvinceRecord, type WorldTable } from '../domain/regions/types';
+import {
+  type BorderTable,
+  CENTRAL_DISTRICT_NAME,
+  type NamedRegion,
+  type Province,
+  type ProvinceRecord,
+  type WorldTable,
+} from '../domain/regions/types';
 
 let districtIndex: SearchEntry[] | undefined;
 let cityIndex: SearchEntry[] | undefined;

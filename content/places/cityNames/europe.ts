@@ -111,6 +111,6 @@ export const EUROPEAN_CITY_NAMES: CityNames = {
   'RU/Moscow': ['Moskova', 'موسكو'],
   'RU/Saint Petersburg': ['St. Petersburg', 'سانت بطرسبرغ'],
   'RU/Kazan': ['Kazan', 'قازان'],
-  'RU/Grozny': ['Grozni', 'غروزني'],
+  'RU/Groznyy': ['Grozni', 'غروزني'],
   'RU/Makhachkala': ['Mahaçkale', 'محج قلعة'],
 };

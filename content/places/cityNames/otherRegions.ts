@@ -44,7 +44,7 @@ export const OTHER_CITY_NAMES: CityNames = {
   'AU/Sydney': ['Sidney', 'سيدني'],
   'AU/Melbourne': ['Melbourne', 'ملبورن'],
   'US/New York City': ['New York', 'نيويورك'],
-  'US/Washington': ['Washington', 'واشنطن'],
+  'US/Washington, D.C.': ['Washington', 'واشنطن'],
   'US/Los Angeles': ['Los Angeles', 'لوس أنجلوس'],
   'US/Chicago': ['Chicago', 'شيكاغو', 'Şikago'],
   'US/Houston': ['Houston', 'هيوستن'],

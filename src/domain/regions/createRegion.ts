@@ -1,7 +1,13 @@
 import type { LocalizedText } from '../language';
 import { getDefaultAsr, getDefaultMethod } from '../prayer/defaults';
 import type { Region } from '../prayer/types';
-import { CENTRAL_DISTRICT_NAME, type CityRecord, type DistrictRecord, type NamedRegion, type ProvinceRecord } from './types';
+import {
+  CENTRAL_DISTRICT_NAME,
+  type CityRecord,
+  type DistrictRecord,
+  type NamedRegion,
+  type ProvinceRecord,
+} from './types';
 import { foldText } from '../text/normalize';
 
 const TURKEY_NAME: LocalizedText = { tr: 'Türkiye', ar: 'تركيا' };

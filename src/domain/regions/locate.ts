@@ -6,10 +6,14 @@ import type { BorderTable, NamedRegion } from './types';
 /** A position farther than this from every district centre is outside Turkey. */
 export const MAX_DISTRICT_DISTANCE_KM = 60;
 /** A city is nearby when it is at most this much farther away than the nearest city. */
-const NEARBY_MARGIN_KM = 100;
+const NEARBY_MARGIN_KM = 200;
 
 /** The nearest district, or null if `position` is outside Turkey. The nearest settlement decides the country. */
-export function locateDistrict(position: Coordinates, districts: NamedRegion[], border: BorderTable): NamedRegion | null {
+export function locateDistrict(
+  position: Coordinates,
+  districts: NamedRegion[],
+  border: BorderTable,
+): NamedRegion | null {
   const { point: district, distanceKm } = findNearestPoint(districts, position);
   if (distanceKm > MAX_DISTRICT_DISTANCE_KM) return null;
 
@@ -18,7 +22,11 @@ export function locateDistrict(position: Coordinates, districts: NamedRegion[], 
 }
 
 /** A region at `position`, named after the nearest city. */
-export function createDeviceRegion(position: Coordinates, cities: NamedRegion[], deviceTimeZone: string): NamedRegion {
+export function createDeviceRegion(
+  position: Coordinates,
+  cities: NamedRegion[],
+  deviceTimeZone: string,
+): NamedRegion {
   const { point: nearestCity, distanceKm } = findNearestPoint(cities, position);
 
   // The nearest city may be across a time zone boundary.

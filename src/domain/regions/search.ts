@@ -14,7 +14,10 @@ export interface SearchEntry {
 }
 
 function toSearchKey(text: string): string {
-  return foldText(text.replace(/[,،./()]/g, ' ')).replace(/[ßæøłđðə]/g, (letter) => LETTER_SPELLINGS[letter] ?? letter);
+  return foldText(text.replace(/[,،./()]/g, ' ')).replace(
+    /[ßæøłđðə]/g,
+    (letter) => LETTER_SPELLINGS[letter] ?? letter,
+  );
 }
 
 export function createSearchIndex(items: { region: NamedRegion; aliases: string[] }[]): SearchEntry[] {
