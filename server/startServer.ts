@@ -33,6 +33,10 @@ export async function startServer(
   const database = connectDatabase(settings.databaseUrl, app.log);
   // onClose hooks run in reverse order, so this one runs after those that still use the database.
   app.addHook('onClose', () => database.destroy());
+  // Otherwise a connection that is active when closing begins stays open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   try {
     await migrateDatabase(database);

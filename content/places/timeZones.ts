@@ -6,6 +6,7 @@ const TIME_ZONE_CORRECTIONS: Record<string, string> = {
   'AR/Ushuaia': 'America/Argentina/Ushuaia',
   'BR/Tabatinga': 'America/Manaus',
   'CN/Dandong': 'Asia/Shanghai',
+  'CY/Nicosia': 'Asia/Nicosia',
   'EC/Ibarra': 'America/Guayaquil',
   'ID/Jayapura': 'Asia/Jayapura',
   'PS/Ţūlkarm': 'Asia/Hebron',

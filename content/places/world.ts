@@ -7,6 +7,7 @@ import { foldText } from '../../src/domain/text/normalize';
 import { CITY_NAMES, SUGGESTED_CITY_KEYS } from './cityNames';
 import { ARAB_COUNTRIES, isMajorCity } from './citySelection';
 import { readCountryTimeZones, readDivisionNames, roundCoordinates } from './packageData';
+import { REMOTE_SETTLEMENTS } from './remoteSettlements';
 import { getCityTimeZone } from './timeZones';
 
 /** GeoNames writes these countries' names with scholarly transliteration marks, as in "Ḩamāh". */
@@ -38,10 +39,10 @@ function selectCityPerTimeZone(cities: City[], timeZonesByCountry: Map<string, s
   return new Set(citiesByZone.values());
 }
 
-function buildCountryNames(cities: City[]): Record<string, LocalizedText> {
+function buildCountryNames(cities: CityRecord[]): Record<string, LocalizedText> {
   const turkishNames = new Intl.DisplayNames('tr', { type: 'region' });
   const arabicNames = new Intl.DisplayNames('ar', { type: 'region' });
-  const entries = [...new Set(cities.map((city) => city.country))].map((country) => [
+  const entries = [...new Set(cities.map(([, , country]) => country))].map((country) => [
     country,
     { tr: turkishNames.of(country), ar: arabicNames.of(country) },
   ]);
@@ -81,9 +82,10 @@ export function buildWorldTable(): WorldTable {
     return [city.cityId, getDistinctName(city), city.country, lat, lon, timeZone, ...names];
   }
 
+  const records = [...cities.map(createRecord), ...REMOTE_SETTLEMENTS];
   return {
-    countryNames: buildCountryNames(cities),
-    cities: cities.map(createRecord),
+    countryNames: buildCountryNames(records),
+    cities: records,
     suggestedCities: SUGGESTED_CITY_KEYS.map((key) => createRecord(findCity(cities, key))),
   };
 }

@@ -111,7 +111,6 @@ describe('resolveCoordinates', () => {
     [40.987, 29.036, 'tr-34-kadikoy'],
     [37.075, 41.215, 'tr-47-nusaybin'],
     [36.2, 29.64, 'tr-07-kas'],
-    [36.686, 27.375, 'tr-48-datca'],
     [41.49, 41.53, 'tr-08-kemalpasa'],
     [39.92, 44.04, 'tr-76'],
   ])('%d, %d is in %s', (lat, lon, id) => {
@@ -133,6 +132,10 @@ describe('resolveCoordinates', () => {
       country,
       tz,
     });
+  });
+
+  test("Knidos, nearer to Kos than to Datça, is in Turkey for a device in Turkey's zone", () => {
+    expect(resolveCoordinates(36.686, 27.375, 'Europe/Istanbul').id).toBe('tr-48-datca');
   });
 
   test("Elvas, near the Spanish city of Badajoz, keeps the device's Portuguese zone", () => {

@@ -68,7 +68,7 @@ export function resolveCoordinates(lat: number, lon: number, deviceTimeZone: str
   const districts = loadProvinces()
     .flatMap(createProvinceRegions)
     .filter((region) => region.district !== undefined);
-  const district = locateDistrict({ lat, lon }, districts, loadBorder());
+  const district = locateDistrict({ lat, lon }, districts, loadBorder(), deviceTimeZone);
   if (district) return district;
 
   const { cities, countryNames } = loadWorld();

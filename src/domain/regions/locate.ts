@@ -5,6 +5,8 @@ import type { BorderTable, NamedRegion } from './types';
 
 /** A position farther than this from every district centre is outside Turkey. */
 export const MAX_DISTRICT_DISTANCE_KM = 60;
+/** For a device in Turkey's time zone, a Turkish settlement may be this much farther than a foreign one. */
+const TURKISH_ZONE_DISTANCE_RATIO = 1.5;
 /** A city is nearby when it is at most this much farther away than the nearest city. */
 const NEARBY_MARGIN_KM = 200;
 
@@ -13,12 +15,15 @@ export function locateDistrict(
   position: Coordinates,
   districts: NamedRegion[],
   border: BorderTable,
+  deviceTimeZone: string,
 ): NamedRegion | null {
   const { point: district, distanceKm } = findNearestPoint(districts, position);
   if (distanceKm > MAX_DISTRICT_DISTANCE_KM) return null;
 
   const insideDistanceKm = Math.min(distanceKm, findNearestPoint(border.inside, position).distanceKm);
-  return insideDistanceKm <= findNearestPoint(border.outside, position).distanceKm ? district : null;
+  const outsideDistanceKm = findNearestPoint(border.outside, position).distanceKm;
+  const maxRatio = deviceTimeZone === district.tz ? TURKISH_ZONE_DISTANCE_RATIO : 1;
+  return insideDistanceKm <= outsideDistanceKm * maxRatio ? district : null;
 }
 
 /** A region at `position`, named after the nearest city. */

@@ -35,9 +35,9 @@ export interface DistrictRecord extends Coordinates {
   calendarId?: string;
 }
 
-/** The id is the GeoNames id. Only well-known cities have localized names. */
+/** A numeric id is the GeoNames id. Only well-known cities have localized names. */
 export type CityRecord = [
-  id: number,
+  id: number | string,
   name: string,
   country: string,
   lat: number,
