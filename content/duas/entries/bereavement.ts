@@ -2,6 +2,15 @@ import type { DuaEntry } from '../types';
 
 export const BEREAVEMENT_ENTRIES: DuaEntry[] = [
   {
+    id: 'musibet-aninda',
+    title: { tr: 'Musibet ânında', ar: 'دعاء المصيبة' },
+    arabic: 'إِنَّا لِلَّهِ وَإِنَّا إِلَيْهِ رَاجِعُونَ، اللَّهُمَّ أْجُرْنِي فِي مُصِيبَتِي، وَأَخْلِفْ لِي خَيْرًا مِنْهَا',
+    meaning:
+      'Biz Allah’a aitiz ve O’na döneceğiz. Allah’ım! Başıma gelen bu musibetin ecrini ver ve bana ondan daha hayırlısını nasip et.',
+    narration: { collection: 'muslim', number: 918, book: 11, chapter: 2, grade: 'sahih' },
+    keywords: ['ölüm', 'vefat', 'istirca', 'kayıp'],
+  },
+  {
     id: 'taziye',
     title: { tr: 'Tâziyede', ar: 'دعاء التعزية' },
     arabic: 'إِنَّ لِلَّهِ مَا أَخَذَ وَلَهُ مَا أَعْطَى، وَكُلٌّ عِنْدَهُ بِأَجَلٍ مُسَمًّى',

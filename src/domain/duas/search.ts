@@ -13,14 +13,15 @@ export type DuaIndex = { dua: Dua; titles: SearchKey[]; keys: SearchKey[] }[];
 // Folded words for "dua" and "for", which people type around a topic.
 const FILLER_WORDS = new Set(['dua', 'duasi', 'dualar', 'dualari', 'icin', 'okunacak', 'okunan', 'دعا']);
 const ARABIC_PREFIX = /^[وفب]?ال(?=..)/;
+const REPEATED_LATIN_LETTER = /([a-z])\1+/g;
 const MIN_JOINED_LENGTH = 6;
 
 function createSearchKey(...texts: (string | undefined)[]): SearchKey {
   const words = foldArabicWords(texts.join(' '))
-    .replace(/([a-z])\1+/g, '$1')
+    .replace(REPEATED_LATIN_LETTER, '$1')
     .split(' ')
     .filter((word) => word !== '');
-  return { words, joined: words.join('') };
+  return { words, joined: words.join('').replace(REPEATED_LATIN_LETTER, '$1') };
 }
 
 export function createDuaIndex(duas: Dua[], categories: DuaCategory[]): DuaIndex {
