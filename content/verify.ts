@@ -5,6 +5,7 @@ import { verifyDuas } from './verify/duas';
 import { verifyHijri } from './verify/hijri';
 import { verifyJawshan } from './verify/jawshan';
 import { verifyNames } from './verify/names';
+import { verifyPlaces } from './verify/places';
 import { verifyPrayerTimes } from './verify/prayerTimes';
 import { verifyQibla } from './verify/qibla';
 import { verifyReading } from './verify/reading';
@@ -20,6 +21,7 @@ const VERIFIERS: Record<string, (referenceDirectory: string) => VerificationResu
   Names: verifyNames,
   Jawshan: verifyJawshan,
   Reading: verifyReading,
+  Places: verifyPlaces,
   'Prayer times': verifyPrayerTimes,
   'Hijri calendar': verifyHijri,
   Qibla: verifyQibla,

@@ -13,6 +13,8 @@ test.each([
   ['estağfurullah', 'estagfirullah'],
   ['salati tefriciye', 'salat-i-tefriciye'],
   ['tefriciyye', 'salat-i-tefriciye'],
+  ['4.444', 'salat-i-tefriciye'],
+  ['٤٤٤٤', 'salat-i-tefriciye'],
   ["seyyidü'l istiğfar", 'seyyidul-istigfar'],
   ['yemek duasi', 'yemek-duasi'],
   ['borç için okunacak dua', 'borc-duasi'],

@@ -63,7 +63,7 @@ export const SALAWAT_ENTRIES: DuaEntry[] = [
     source: CUSTOMARY_SOURCE,
     count: 4444,
     isCountCustomary: true,
-    keywords: ['tefriciyye', 'nâriye', 'النارية'],
+    keywords: ['tefriciyye', '4444', '4.444', 'nâriye', 'النارية'],
   },
   {
     id: 'salat-i-munciye',
