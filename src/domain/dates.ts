@@ -55,3 +55,8 @@ export function listMonthDates(date: IsoDate): IsoDate[] {
   const monthStart = getMonthStart(date);
   return listDates(monthStart, countDaysBetween(monthStart, getMonthStart(date, 1)));
 }
+
+export function isIsoDate(text: string | undefined): text is IsoDate {
+  const timestamp = Date.parse(text ?? '');
+  return !Number.isNaN(timestamp) && toUtcDate(timestamp) === text;
+}

@@ -1,0 +1,3 @@
+import { createVolumeKeys } from '../volumeKeys';
+
+export const volumeKeys = createVolumeKeys(() => () => {});
