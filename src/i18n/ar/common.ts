@@ -1,0 +1,48 @@
+export const common = {
+  appName: 'وِرد',
+  tabs: { Home: 'الرئيسية', Quran: 'القرآن', Dhikr: 'الذكر', Duas: 'الأدعية', More: 'المزيد' },
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  save: 'حفظ',
+  delete: 'حذف',
+  undo: 'تراجع',
+  retry: 'أعد المحاولة',
+  loading: 'جارٍ التحميل',
+  clearSearch: 'مسح البحث',
+  increase: '{{label}}: زيادة',
+  decrease: '{{label}}: إنقاص',
+  layers: { arabic: 'العربية', reading: 'النطق', meaning: 'الترجمة', lastLayer: 'يجب أن يبقى أحدها ظاهرًا.' },
+  textSize: { smaller: 'تصغير الخط', larger: 'تكبير الخط', smallerSymbol: 'ع−', largerSymbol: 'ع+' },
+  integerError: {
+    empty: 'اكتب عددًا.',
+    notNumber: 'استخدم الأرقام فقط.',
+    notInteger: 'اكتب عددًا صحيحًا بلا كسور.',
+    belowMinimum: 'يجب ألا يقل عن {{min, number}}.',
+    aboveMaximum: 'يجب ألا يزيد على {{max, number}}.',
+  },
+  discard: {
+    title: 'لم تُحفظ التغييرات',
+    message: 'لم تُحفظ تغييراتك بعد. هل تريد الخروج؟',
+    leave: 'خروج دون حفظ',
+    stay: 'متابعة التعديل',
+  },
+  notFound: {
+    title: 'الصفحة غير موجودة',
+    message: 'هذا الرابط لا يؤدي إلى صفحة في وِرد.',
+    goHome: 'العودة إلى الرئيسية',
+  },
+  storage: {
+    writeFailed: 'تعذّر الحفظ، وتجري إعادة المحاولة. لا تغلق التطبيق، فقد تحتاج إلى إخلاء مساحة في الهاتف.',
+    readFailedTitle: 'تعذّرت قراءة بياناتك',
+    readFailedMessage: 'لم يُحذف شيء من بياناتك ولم يتغيّر. أعد المحاولة.',
+    corruptMessage:
+      'يبدو أن جزءًا من بياناتك تالف، ولم يُحذف شيء. يمكنك إعادة المحاولة، أو الاحتفاظ بذلك الجزء في الهاتف والمتابعة بالباقي.',
+    quarantine: 'احتفظ به وتابع',
+  },
+  crash: {
+    title: 'حدث خلل',
+    message: 'أذكارك وبياناتك محفوظة.',
+    restart: 'افتح وِرد من جديد',
+  },
+};
