@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { start } from '../src/app/start';
+import { mountPanel } from './panel/mountPanel';
+import { AdSlot } from './standIns/AdSlot';
+import { billing } from './standIns/billing';
+import { feedback } from './standIns/feedback';
+import { location } from './standIns/location';
+import { notificationServices } from './standIns/notifications';
+import { secureStorage } from './standIns/secureStorage';
+import { sharing } from './standIns/sharing';
+import { clock, device, lifecycle } from './standIns/system';
+import { volumeKeys } from './standIns/volumeKeys';
+import { widgets } from './standIns/widgets';
+import { createDevValue } from './values';
+
+const apiUrl = createDevValue('apiUrl', process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8787');
+
+start({
+  ...notificationServices,
+  storage: AsyncStorage,
+  secureStorage,
+  clock,
+  lifecycle,
+  device,
+  feedback,
+  volumeKeys,
+  sharing,
+  location,
+  widgets,
+  billing,
+  AdSlot,
+  apiUrl: apiUrl.get(),
+});
+mountPanel();

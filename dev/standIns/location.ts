@@ -1,0 +1,3 @@
+import type { DeviceLocation } from '../../src/services/location';
+
+export const location: DeviceLocation = {};

@@ -1,0 +1,3 @@
+import type { Widgets } from '../../src/services/widgets';
+
+export const widgets: Widgets = {};

@@ -1,0 +1,62 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ComponentType, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { type StackParams, stackRoutes } from '../screens/routes';
+import { NotFoundScreen } from '../screens/shared/NotFoundScreen';
+import { useServices } from '../services/context';
+import { useAppStore } from '../state/hooks';
+import { useTheme } from '../ui/theme/context';
+import { useReducedMotion } from '../ui/useReducedMotion';
+import { renderFocusGate } from './FocusGate';
+import { createLinking, getInitialState } from './links';
+import { Tabs } from './Tabs';
+
+// The default on phones. In the browser it takes hidden tabs out of the layout and the focus order too.
+enableScreens();
+
+const Stack = createStackNavigator<StackParams>();
+
+export function Navigation({ launchPath }: { launchPath: string | null }) {
+  const services = useServices();
+  const store = useAppStore();
+  const { palette, direction } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [linking] = useState(() => createLinking(services));
+  const [initialState] = useState(() => getInitialState(launchPath, store.getState()));
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.header } }}
+    >
+      <Stack.Navigator
+        screenLayout={renderFocusGate}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(isMotionReduced && { animation: 'none' }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={LazyTabs} />
+        {Object.entries(stackRoutes).map(([name, route]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackParams}
+            getComponent={route.getComponent as () => ComponentType}
+            options={route.options}
+          />
+        ))}
+        <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** The tabs lie below every linked screen. This defers evaluating their modules until they are rendered. */
+function LazyTabs() {
+  return <Tabs />;
+}

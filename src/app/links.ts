@@ -1,0 +1,66 @@
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { type StackParams, stackRoutes } from '../screens/routes';
+import type { Services } from '../services/types';
+import type { RootState } from '../state/types';
+
+const APP_SCHEME = 'vird://';
+// A development build is launched through a link of expo-dev-client's own, which names no screen.
+const NON_PATH_PREFIX = /^([\w+]+:\/\/expo-development-client.*|vird:\/*|https?:\/\/[^/]+\/*)/;
+
+const config: LinkingOptions<StackParams>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Home: '', Quran: 'quran', Dhikr: 'dhikr', Duas: 'duas', More: 'more' } },
+    ...Object.fromEntries(Object.entries(stackRoutes).map(([name, { link }]) => [name, link])),
+    NotFound: '*',
+  },
+};
+
+/** A repeated query parameter keeps its first value, so that screens never receive an array. */
+function removeRepeatedParams(path: string): string {
+  const [pathname = '', query] = path.split(/\?(.*)/);
+  if (!query) return pathname;
+  const pairs = query.split('&').filter((pair) => pair.includes('='));
+  const names = pairs.map((pair) => pair.split('=')[0]);
+  return `${pathname}?${pairs.filter((_, index) => names.indexOf(names[index]) === index).join('&')}`;
+}
+
+function parsePath(path: string): ReturnType<typeof getStateFromPath> {
+  try {
+    return getStateFromPath(removeRepeatedParams(path), config);
+  } catch {
+    // Malformed percent-encoding throws.
+    return getStateFromPath('not-found', config);
+  }
+}
+
+export function createLinking({ notificationLinks }: Services): LinkingOptions<StackParams> {
+  return {
+    prefixes: [APP_SCHEME],
+    config,
+    getStateFromPath: parsePath,
+    subscribe(openUrl) {
+      const subscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
+      const unsubscribeFromNotifications = notificationLinks.subscribe((path) => openUrl(APP_SCHEME + path));
+      return () => {
+        subscription.remove();
+        unsubscribeFromNotifications();
+      };
+    },
+  };
+}
+
+/** The path of the notification or link that launched the app, or null for a plain launch. */
+export async function getLaunchPath({ notificationLinks }: Services): Promise<string | null> {
+  const url = await Linking.getInitialURL();
+  return notificationLinks.takeLaunchPath() ?? (url?.replace(NON_PATH_PREFIX, '') || null);
+}
+
+/** A link comes first, then the counter that was open when the app was killed, then onboarding. */
+export function getInitialState(launchPath: string | null, state: RootState): InitialState | undefined {
+  const path = launchPath ?? state.counterStatus.openPath;
+  if (path === null && !state.settings.onboardingComplete && 'Onboarding' in stackRoutes)
+    return { routes: [{ name: 'Onboarding' }] };
+  return parsePath(path ?? '');
+}

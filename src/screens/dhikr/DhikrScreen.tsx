@@ -1,0 +1,3 @@
+export function DhikrScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DuasScreen() {
+  return null;
+}

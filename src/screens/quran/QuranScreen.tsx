@@ -1,0 +1,3 @@
+export function QuranScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AdhanOverlay() {
+  return null;
+}

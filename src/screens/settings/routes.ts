@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeTypes';
+
+export type SettingsRouteParams = { Settings: undefined };
+
+export const settingsRoutes: Partial<RouteDefinitions<SettingsRouteParams>> = {};
