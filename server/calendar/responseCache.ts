@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 
 import { MS_PER_MINUTE } from '../../src/domain/dates';
 import type { Clock } from '../services';
@@ -17,7 +17,7 @@ export interface EncodedResponse {
 async function encodeResponse(body: unknown): Promise<EncodedResponse> {
   const json = Buffer.from(JSON.stringify(body));
   const etag = `"${createHash('sha256').update(json).digest('base64url')}"`;
-  return { json, gzippedJson: await promisify(gzip)(json), etag };
+  return { json, gzippedJson: await promisify(gzip)(json, { level: constants.Z_BEST_COMPRESSION }), etag };
 }
 
 /** Short-lived copies of encoded responses. Concurrent requests share one load, and failures are not kept. */

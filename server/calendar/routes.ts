@@ -24,7 +24,12 @@ const schema = {
   querystring: calendarQuerySchema,
 };
 
-function sendCalendar(request: FastifyRequest, reply: FastifyReply, response: EncodedResponse): void {
+/** Sets the status and headers of `reply`, and returns the body to send. */
+function prepareReply(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  response: EncodedResponse,
+): Buffer | string {
   reply.headers({
     'cache-control': 'public, max-age=3600',
     etag: `W/${response.etag}`,
@@ -32,12 +37,13 @@ function sendCalendar(request: FastifyRequest, reply: FastifyReply, response: En
   });
 
   if (request.headers['if-none-match']?.includes(response.etag)) {
-    reply.code(304).send();
-  } else if (ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) {
-    reply.type('application/json').header('content-encoding', 'gzip').send(response.gzippedJson);
-  } else {
-    reply.type('application/json').send(response.json);
+    reply.code(304);
+    return '';
   }
+  reply.header('content-type', 'application/json');
+  if (!ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) return response.json;
+  reply.header('content-encoding', 'gzip');
+  return response.gzippedJson;
 }
 
 export function registerCalendarRoutes(
@@ -78,8 +84,8 @@ export function registerCalendarRoutes(
 
     const { from = getTodayInTurkey(clock), months } = request.query;
     const cacheKey = `${regionId}/${from}/${months}`;
-    sendCalendar(request, reply, await cache.getResponse(cacheKey, () => loadDays(regionId, from, months)));
-    return reply;
+    const response = await cache.getResponse(cacheKey, () => loadDays(regionId, from, months));
+    return prepareReply(request, reply, response);
   });
 
   app.addHook('onClose', () => refresher.waitForActiveRefreshes());
