@@ -19,6 +19,7 @@ export const DISTRICT_CORRECTIONS: Record<string, Coordinates> = {
   '41/Başiskele': { lat: 40.71, lon: 29.93 },
   '44/Kale': { lat: 38.42, lon: 38.77 },
   '55/19 Mayıs': { lat: 41.5, lon: 36.07 },
+  '55/Atakum': { lat: 41.33, lon: 36.28 },
   '59/Ergene': { lat: 41.21, lon: 27.75 },
   '59/Süleymanpaşa': { lat: 40.98, lon: 27.51 },
   '61/Ortahisar': { lat: 41, lon: 39.72 },

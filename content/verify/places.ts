@@ -1,28 +1,23 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { createProvinceRegions } from '../../src/domain/regions/createRegion';
 import { getDistanceKm } from '../../src/domain/regions/distance';
 import type { NamedRegion } from '../../src/domain/regions/types';
 import { readSettlements } from '../places/packageData';
 import { buildProvinces } from '../places/provinces';
+import { readTimesCsv } from './prayerTimesReference';
 import type { VerificationResult } from './result';
 
 type Row = Record<string, string | undefined>;
 
 const MAX_DISTANCE_KM = 12;
 const MAX_DISTANCE_TO_CENTRE_KM = 30;
-/** Diyanet computes these calendars for a point outside the town. */
-const DISPLACED_REGION_IDS = ['tr-25-aziziye', 'tr-31-arsuz', 'tr-34-beylikduzu', 'tr-41-kartepe'];
-
-function readRows(referenceDirectory: string, fileName: string): Row[] {
-  const text = readFileSync(path.join(referenceDirectory, 'times/places', fileName), 'utf8');
-  const [columns = [], ...rows] = text
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(','));
-  return rows.map((values) => Object.fromEntries(columns.map((column, index) => [column, values[index]])));
-}
+/** The recorded times of these calendars fit a point 15 km or more from the town. */
+const DISPLACED_REGION_IDS = [
+  'tr-25-aziziye',
+  'tr-31-arsuz',
+  'tr-34-beylikduzu',
+  'tr-41-kartepe',
+  'tr-55-atakum',
+];
 
 function checkMapping(row: Row, regions: NamedRegion[]): string[] {
   const region = regions.find(
@@ -52,8 +47,8 @@ function checkCoordinates(region: NamedRegion, places: Row[]): string[] {
 
 export function verifyPlaces(referenceDirectory: string): VerificationResult {
   const regions = buildProvinces(readSettlements()).flatMap(createProvinceRegions);
-  const mappings = readRows(referenceDirectory, 'district-to-diyanet.csv');
-  const places = readRows(referenceDirectory, 'diyanet-places-tr.csv');
+  const mappings = readTimesCsv(referenceDirectory, 'places/district-to-diyanet.csv');
+  const places = readTimesCsv(referenceDirectory, 'places/diyanet-places-tr.csv');
   return {
     summary: `${mappings.length} districts checked against ${places.length} Diyanet places`,
     failures: [

@@ -138,6 +138,14 @@ describe('resolveCoordinates', () => {
     expect(resolveCoordinates(36.686, 27.375, 'Europe/Istanbul').id).toBe('tr-48-datca');
   });
 
+  test("a Georgian border valley is outside Turkey for a device in Georgia's zone", () => {
+    expect(resolveCoordinates(41.48, 41.82, 'Asia/Tbilisi').country).toBe('GE');
+  });
+
+  test("Edirne is in Turkey for a device in Greece's zone", () => {
+    expect(resolveCoordinates(41.678, 26.559, 'Europe/Athens').id).toBe('tr-22');
+  });
+
   test("Elvas, near the Spanish city of Badajoz, keeps the device's Portuguese zone", () => {
     expect(resolveCoordinates(38.88, -7.16, 'Europe/Lisbon').tz).toBe('Europe/Lisbon');
   });

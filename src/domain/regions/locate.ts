@@ -5,12 +5,29 @@ import type { BorderTable, NamedRegion } from './types';
 
 /** A position farther than this from every district centre is outside Turkey. */
 export const MAX_DISTRICT_DISTANCE_KM = 60;
-/** For a device in Turkey's time zone, a Turkish settlement may be this much farther than a foreign one. */
-const TURKISH_ZONE_DISTANCE_RATIO = 1.5;
 /** A city is nearby when it is at most this much farther away than the nearest city. */
 const NEARBY_MARGIN_KM = 200;
+const NEIGHBOURING_TIME_ZONES = [
+  'Asia/Baghdad',
+  'Asia/Baku',
+  'Asia/Damascus',
+  'Asia/Tbilisi',
+  'Asia/Tehran',
+  'Asia/Yerevan',
+  'Europe/Athens',
+  'Europe/Sofia',
+];
 
-/** The nearest district, or null if `position` is outside Turkey. The nearest settlement decides the country. */
+/**
+ * The largest ratio of the distances to the nearest Turkish and foreign settlements that counts as Turkey.
+ * The border can lie anywhere between the two, so the device's zone shifts the threshold.
+ */
+function getMaxDistanceRatio(deviceTimeZone: string): number {
+  if (deviceTimeZone === 'Europe/Istanbul') return 1.5;
+  return NEIGHBOURING_TIME_ZONES.includes(deviceTimeZone) ? 0.25 : 1;
+}
+
+/** The nearest district, or null if `position` is outside Turkey. */
 export function locateDistrict(
   position: Coordinates,
   districts: NamedRegion[],
@@ -22,8 +39,7 @@ export function locateDistrict(
 
   const insideDistanceKm = Math.min(distanceKm, findNearestPoint(border.inside, position).distanceKm);
   const outsideDistanceKm = findNearestPoint(border.outside, position).distanceKm;
-  const maxRatio = deviceTimeZone === district.tz ? TURKISH_ZONE_DISTANCE_RATIO : 1;
-  return insideDistanceKm <= outsideDistanceKm * maxRatio ? district : null;
+  return insideDistanceKm <= outsideDistanceKm * getMaxDistanceRatio(deviceTimeZone) ? district : null;
 }
 
 /** A region at `position`, named after the nearest city. */
