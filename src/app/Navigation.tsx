@@ -7,7 +7,6 @@ import { NotFoundScreen } from '../screens/shared/NotFoundScreen';
 import { useServices } from '../services/context';
 import { useAppStore } from '../state/hooks';
 import { useTheme } from '../ui/theme/context';
-import { useReducedMotion } from '../ui/useReducedMotion';
 import { renderFocusGate } from './FocusGate';
 import { createLinking, getInitialState } from './links';
 import { Tabs } from './Tabs';
@@ -20,8 +19,7 @@ const Stack = createStackNavigator<StackParams>();
 export function Navigation({ launchPath }: { launchPath: string | null }) {
   const services = useServices();
   const store = useAppStore();
-  const { palette, direction } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const { palette, direction, isMotionReduced } = useTheme();
   const [linking] = useState(() => createLinking(services));
   const [initialState] = useState(() => getInitialState(launchPath, store.getState()));
 

@@ -7,6 +7,7 @@ import { DirectionView } from '../ui/direction';
 import { type Theme, ThemeContext } from '../ui/theme/context';
 import { createPalette } from '../ui/theme/palette';
 import { MAX_COLUMN_WIDTH } from '../ui/theme/tokens';
+import { useReducedMotion } from './useReducedMotion';
 
 type ThemedColumnProps = Pick<Settings, 'language' | 'theme' | 'accent'> & { children: ReactNode };
 
@@ -14,6 +15,7 @@ type ThemedColumnProps = Pick<Settings, 'language' | 'theme' | 'accent'> & { chi
 export function ThemedColumn({ language, theme: themeMode, accent, children }: ThemedColumnProps) {
   const { useFontScale } = useServices().device;
   const fontScale = useFontScale();
+  const isMotionReduced = useReducedMotion();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
   const theme = useMemo(
@@ -22,8 +24,9 @@ export function ThemedColumn({ language, theme: themeMode, accent, children }: T
       scheme,
       direction: language === 'ar' ? 'rtl' : 'ltr',
       fontScale,
+      isMotionReduced,
     }),
-    [accent, scheme, language, fontScale],
+    [accent, scheme, language, fontScale, isMotionReduced],
   );
   return (
     <ThemeContext value={theme}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './ButtonRow';
@@ -6,7 +6,6 @@ import { DirectionView } from './direction';
 import { Text } from './Text';
 import { SurfaceContext, useTheme } from './theme/context';
 import { RADIUS } from './theme/tokens';
-import { useReducedMotion } from './useReducedMotion';
 
 const PILL_OVERLAP = 22;
 
@@ -35,9 +34,10 @@ export function Dialog({
   ignoresBackdrop,
   onAnyTouch,
 }: DialogProps) {
-  const { palette, scheme } = useTheme();
+  const { palette, scheme, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
+  // Fixed at mount: a Modal whose animation type changes while it opens never finishes opening.
+  const [animationType] = useState<'none' | 'fade'>(isMotionReduced ? 'none' : 'fade');
 
   function observeTouch(): boolean {
     onAnyTouch?.();

@@ -10,6 +10,7 @@ export interface Theme {
   direction: Direction;
   /** The system text size multiplier. */
   fontScale: number;
+  isMotionReduced: boolean;
 }
 
 export const ThemeContext = createContext<Theme | null>(null);

@@ -13,4 +13,5 @@ export async function openScreen(page, screen, { language, theme, fontScale }) {
   });
   await page.getByRole('button').first().waitFor({ state: 'attached' });
   await screen.prepare?.({ page, app, t: i18n.getFixedT(language) });
+  await page.waitForFunction(() => !document.querySelector('[aria-modal]:not([role])'));
 }
