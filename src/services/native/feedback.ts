@@ -17,7 +17,8 @@ let clickPlayer: AudioPlayer | undefined;
 export const feedback: Feedback = {
   vibrate: (event) => void VIBRATIONS[event](),
   playClick() {
-    clickPlayer ??= createAudioPlayer(clickSound);
+    // iOS reports the volume keys only while the audio session is active.
+    clickPlayer ??= createAudioPlayer(clickSound, { keepAudioSessionActive: true });
     void clickPlayer.seekTo(0);
     clickPlayer.play();
   },
