@@ -1,0 +1,85 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Layers } from '../../domain/settings';
+import type { ShareableText } from '../../domain/shareableText';
+import { Icon } from '../../ui/Icon';
+import { LayeredText } from '../../ui/LayeredText';
+import { Ornament } from '../../ui/Ornament';
+import { Text } from '../../ui/Text';
+import { SurfaceContext, ThemeContext, useTheme } from '../../ui/theme/context';
+import { RADIUS } from '../../ui/theme/tokens';
+
+const TEXT_SCALE = 0.85;
+const ARCH_RADIUS = 64;
+
+interface SharePictureProps {
+  text: ShareableText;
+  layers: Layers;
+  ref: Ref<View>;
+}
+
+/** The view that is captured as a PNG. It ignores the system text size, which is the sender's own preference. */
+export function SharePicture({ text, layers, ref }: SharePictureProps) {
+  const { t } = useTranslation('common');
+  const theme = useTheme();
+  const { palette } = theme;
+  return (
+    <ThemeContext value={{ ...theme, fontScale: 1 }}>
+      <View ref={ref} collapsable={false} testID="share-picture">
+        <LinearGradient colors={[palette.headerInset, palette.deep]} style={styles.frame}>
+          <SurfaceContext value="paper">
+            <View style={[styles.arch, { backgroundColor: palette.card, borderColor: palette.bead }]}>
+              <Ornament />
+              {text.title ? (
+                <Text variant="heading" tone="action" centered>
+                  {text.title}
+                </Text>
+              ) : null}
+              <LayeredText
+                passages={text.passages}
+                reading={text.reading ?? ''}
+                meaning={text.meaning}
+                layers={layers}
+                scale={TEXT_SCALE}
+                centered
+              />
+              <View style={styles.attribution}>
+                <Text variant="label" size={12} tone="mark" centered>
+                  {text.source}
+                </Text>
+                {layers.meaning && text.meaningCredit ? (
+                  <Text variant="caption" size={11} tone="soft" centered>
+                    {text.meaningCredit}
+                  </Text>
+                ) : null}
+              </View>
+            </View>
+          </SurfaceContext>
+          <View style={styles.brand}>
+            <Icon name="beads" size={16} color={palette.bead} />
+            <Text variant="label">{t('appName')}</Text>
+          </View>
+        </LinearGradient>
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: 12, paddingBottom: 8, gap: 8 },
+  arch: {
+    justifyContent: 'center',
+    minHeight: 220,
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 20,
+    borderWidth: 2,
+    borderRadius: RADIUS.chip,
+    borderTopLeftRadius: ARCH_RADIUS,
+    borderTopRightRadius: ARCH_RADIUS,
+  },
+  attribution: { marginTop: 4 },
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+});
