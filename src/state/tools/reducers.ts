@@ -1,1 +1,3 @@
-export const toolsReducers = {};
+import { qada } from './qada';
+
+export const toolsReducers = { qada: qada.reducer };
