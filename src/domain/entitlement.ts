@@ -11,8 +11,17 @@ export const FREE_ENTITLEMENT: Entitlement = { pro: false, expiresAt: null, sour
 export const FREE_TIER_LIMITS = { goals: 5, reminders: 5, memorisation: 3 } as const;
 export type LimitedRecordKind = keyof typeof FREE_TIER_LIMITS;
 
+function getEndTimestamp({ pro, expiresAt }: Entitlement): number {
+  return pro ? (expiresAt ?? Infinity) : -Infinity;
+}
+
 export function isSubscriber(entitlement: Entitlement, now: number): boolean {
-  return entitlement.pro && (entitlement.expiresAt === null || now < entitlement.expiresAt);
+  return now < getEndTimestamp(entitlement);
+}
+
+/** The entitlement that ends later, or `first` if they end together. */
+export function getLongerEntitlement(first: Entitlement, second: Entitlement): Entitlement {
+  return getEndTimestamp(second) > getEndTimestamp(first) ? second : first;
 }
 
 export function canAddRecord(

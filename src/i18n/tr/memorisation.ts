@@ -1,1 +1,1 @@
-export const memorisation = {};
+export const memorisation = { dueCount: '{{count, number}} ezber tekrar bekliyor' };
