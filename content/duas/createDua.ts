@@ -51,16 +51,18 @@ function splitIntoVerses({ surah, fromAyah, toAyah, fromWord, toWord }: VerseRan
   }));
 }
 
-function createText(context: BuildContext, entry: DuaEntry): Pick<Dua, 'arabic' | 'reading' | 'verses'> {
+function createText(
+  context: BuildContext,
+  entry: DuaEntry,
+): Pick<Dua, 'arabic' | 'reading' | 'verses' | 'firstVerse'> {
   if ('arabic' in entry) return { arabic: entry.arabic, reading: generateReading(entry.arabic) };
 
   const { arabic, reading } = resolvePassage(context, entry.range);
   const verses = splitIntoVerses(entry.range).map((range) => ({
-    surah: range.surah,
-    ayah: range.fromAyah,
     arabic: resolvePassage(context, range).arabic,
+    ayah: range.toWord === undefined ? range.toAyah : undefined,
   }));
-  return { arabic, reading, verses };
+  return { arabic, reading, verses, firstVerse: { surah: entry.range.surah, ayah: entry.range.fromAyah } };
 }
 
 export function createNarrationSource({ narration }: Evidence): NarrationSource {

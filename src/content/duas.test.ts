@@ -84,6 +84,20 @@ describe('Quranic texts', () => {
     expect(findDua('ayetel-kursi').arabic).toBe(getVerse({ surah: 2, ayah: 255 }).arabic);
   });
 
+  test('a verse end is marked only where the verse ends', () => {
+    for (const { firstVerse, verses } of listDuas().filter((dua) => dua.verses)) {
+      const expectedAyahs = verses.map(({ arabic }, index) => {
+        const verse = getVerse({ surah: firstVerse.surah, ayah: firstVerse.ayah + index });
+        return verse.arabic.endsWith(arabic) ? verse.ayah : undefined;
+      });
+      expect(verses.map(({ ayah }) => ayah)).toEqual(expectedAyahs);
+    }
+  });
+
+  test('no text starts with a hizb mark', () => {
+    expect(listDuas().filter(({ arabic }) => arabic.startsWith('\u06DE'))).toEqual([]);
+  });
+
   test('the verses join to the whole text', () => {
     for (const { arabic, verses } of listDuas().filter((dua) => dua.verses)) {
       expect(verses.map((verse) => verse.arabic).join(' ')).toBe(arabic);

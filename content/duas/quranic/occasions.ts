@@ -19,7 +19,7 @@ export const FRIDAY_VERSES: TranslatedDuaEntry[] = [
   {
     id: 'hutbe-ayeti',
     title: { tr: 'Adalet ve ihsan âyeti', ar: 'آية العدل والإحسان' },
-    range: { surah: 16, fromAyah: 90, toAyah: 90 },
+    range: { surah: 16, fromAyah: 90, toAyah: 90, fromWord: 1 },
     meaning:
       'Şüphesiz Allah adaleti, iyiliği ve yakınlara vermeyi emreder; hayâsızlığı, kötülüğü ve azgınlığı yasaklar. Düşünüp tutasınız diye size öğüt verir.',
     note: {

@@ -135,7 +135,7 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     id: 'yusuf-guzel-son',
     group: YUSUF,
     title: { tr: 'Müslüman olarak can vermek için', ar: 'دعاء حسن الخاتمة' },
-    range: { surah: 12, fromAyah: 101, toAyah: 101 },
+    range: { surah: 12, fromAyah: 101, toAyah: 101, fromWord: 1 },
     meaning:
       'Rabbim! Bana hükümranlıktan bir pay verdin, bana rüyaların yorumundan öğrettin. Ey gökleri ve yeri yoktan yaratan! Dünyada da ahirette de sahibim sensin. Canımı Müslüman olarak al ve beni salihlerin arasına kat.',
   },

@@ -1,9 +1,11 @@
 import type { LocalizedText } from '../language';
+import type { ArabicPassage } from '../passage';
 import type { MeaningEdition, VerseKey } from '../quran/types';
 import type { NarratedText, Narration } from './narration';
 
 /** The categories that also run in the counter as guided sequences. */
-export type SequenceId = 'tesbihat' | 'morning' | 'evening';
+export const SEQUENCE_IDS = ['morning', 'evening', 'tesbihat'] as const;
+export type SequenceId = (typeof SEQUENCE_IDS)[number];
 
 export type DuaCategoryId =
   | SequenceId
@@ -42,8 +44,10 @@ export interface Dua {
   arabicSource: string;
   defaultCount?: number;
   narration?: Narration;
-  /** For a Quranic text: `arabic` split by verse. */
-  verses?: (VerseKey & { arabic: string })[];
+  /** For a Quranic text: `arabic` split by verse. `ayah` is absent where the text ends inside a verse. */
+  verses?: ArabicPassage[];
+  /** For a Quranic text: the verse in which it starts. */
+  firstVerse?: VerseKey;
   /** When the dua is said, and whether its count or wording rests on custom. */
   note?: LocalizedText;
   /** The narration that `note` cites. */
