@@ -1,1 +1,6 @@
-export const duasReducers = {};
+import { duaFavorites, jawshanPositions } from './records';
+
+export const duasReducers = {
+  duaFavorites: duaFavorites.reducer,
+  jawshanPositions: jawshanPositions.reducer,
+};
