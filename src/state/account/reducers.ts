@@ -1,1 +1,3 @@
-export const accountReducers = {};
+import { accountReducer } from './account';
+
+export const accountReducers = { account: accountReducer };
