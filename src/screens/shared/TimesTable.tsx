@@ -1,0 +1,141 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PrayerDay, TimeName } from '../../domain/prayer/types';
+import { formatPrayerTime } from '../../i18n/prayerFormat';
+import { useFormat } from '../../i18n/useFormat';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { useColors, useTheme } from '../../ui/theme/context';
+import { MAX_COLUMN_WIDTH, RADIUS } from '../../ui/theme/tokens';
+
+/** The window width that one column needs at the default text size, margins included. */
+const BASE_COLUMN_WIDTH = 47;
+const MAX_TEXT_SCALE = 1.4;
+
+export interface TimesColumn {
+  name: TimeName;
+  label: string;
+}
+
+/** Text grows with the system size only while every column still fits. */
+function useMaxScale(columns: readonly TimesColumn[]): number {
+  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  return Math.min(MAX_TEXT_SCALE, width / (columns.length + 1) / BASE_COLUMN_WIDTH);
+}
+
+/** Hidden from screen readers, because each row's label names its columns. */
+export function TimesTableHeader({ columns }: { columns: readonly TimesColumn[] }) {
+  const { t } = useTranslation('prayer');
+  const maxScale = useMaxScale(columns);
+  return (
+    <View aria-hidden style={[styles.cells, styles.header]}>
+      {[t('table.date'), ...columns.map(({ label }) => label)].map((label) => (
+        <Text
+          key={label}
+          variant="label"
+          size={12}
+          tone="action"
+          maxScale={maxScale}
+          numberOfLines={1}
+          centered
+          style={styles.cell}
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface TimesTableRowProps {
+  columns: readonly TimesColumn[];
+  day: PrayerDay;
+  /** The two lines of the first cell, such as the day's number and its weekday. */
+  title: string;
+  subtitle: string;
+  /** A line below the times, such as a holy night's name. */
+  note?: string;
+  isToday: boolean;
+}
+
+/** One day on a paper sheet. */
+export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: TimesTableRowProps) {
+  const { t } = useTranslation('prayer');
+  const { language, formatDate } = useFormat();
+  const { palette } = useTheme();
+  const colors = useColors();
+  const maxScale = useMaxScale(columns);
+  const tone = isToday ? 'onAction' : 'text';
+  const noteTone = isToday ? 'onAction' : 'mark';
+  const labelParts = [
+    isToday && t('table.today'),
+    formatDate(day.date, { withWeekday: true }),
+    note,
+    ...columns.map(({ name, label }) => `${label} ${formatPrayerTime(day[name], language)}`),
+  ];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      testID={`times-row-${day.date}`}
+      style={[styles.row, { backgroundColor: isToday ? colors.action : palette.card }]}
+    >
+      <View style={styles.cells}>
+        <View style={styles.cell}>
+          <Text variant="heading" tone={tone} maxScale={maxScale} centered>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            size={11}
+            tone={isToday ? 'onAction' : 'soft'}
+            maxScale={maxScale}
+            centered
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </Text>
+        </View>
+        {columns.map(({ name }) => (
+          <Text
+            key={name}
+            variant={isToday ? 'label' : 'body'}
+            size={columns.length > 3 ? 13 : 16}
+            tone={tone}
+            maxScale={maxScale}
+            centered
+            style={styles.cell}
+          >
+            {formatPrayerTime(day[name], language)}
+          </Text>
+        ))}
+      </View>
+      {note ? (
+        <View style={styles.note}>
+          <Icon name="star-crescent" size={13} color={colors[noteTone]} />
+          <Text variant="label" size={12} tone={noteTone} maxScale={MAX_TEXT_SCALE} style={styles.noteText}>
+            {note}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: 8, paddingEnd: 4 },
+  row: { borderRadius: RADIUS.chip, marginBottom: 4, paddingVertical: 4, paddingEnd: 4 },
+  cells: { flexDirection: 'row', alignItems: 'center' },
+  cell: { flex: 1 },
+  subtitle: { marginTop: -4 },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingBottom: 4,
+  },
+  noteText: { flexShrink: 1 },
+});
