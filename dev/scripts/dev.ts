@@ -5,7 +5,7 @@ function startServers(): void {
   const api = spawnScript('dev/server/main.ts');
   const app = spawnExpo(
     ['start', ...process.argv.slice(2)],
-    process.env.PORT ? { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${process.env.PORT}` } : {},
+    process.env.PORT ? { environment: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${process.env.PORT}` } } : {},
   );
   app.on('exit', (exitCode) => {
     api.kill();

@@ -75,6 +75,7 @@ export function listDhikrParagraphs(dhikrId: DhikrId): DhikrParagraph[] {
   const { refType, refId } = splitDhikrId(dhikrId);
   switch (refType) {
     case 'surah': {
+      if (!findDhikr(dhikrId)) return [];
       const basmala = getBasmala(Number(refId));
       const verses = getVerses(Number(refId)).map((verse) => ({ passages: [verse], reading: verse.reading }));
       return basmala

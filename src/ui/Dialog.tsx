@@ -25,19 +25,35 @@ interface DialogProps {
 }
 
 /** Open while mounted. iOS presents one modal at a time, so close a dialog before opening another. */
-export function Dialog({
-  title,
-  children,
-  actions,
-  footer,
-  onClose,
-  ignoresBackdrop,
-  onAnyTouch,
-}: DialogProps) {
-  const { palette, scheme, isMotionReduced } = useTheme();
-  const insets = useSafeAreaInsets();
+export function Dialog(props: DialogProps) {
   // Fixed at mount: a Modal whose animation type changes while it opens never finishes opening.
-  const [animationType] = useState<'none' | 'fade'>(isMotionReduced ? 'none' : 'fade');
+  const [animationType] = useState<'none' | 'fade'>(useTheme().isMotionReduced ? 'none' : 'fade');
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      animationType={animationType}
+      onRequestClose={props.onClose}
+    >
+      <DialogBody {...props} />
+    </Modal>
+  );
+}
+
+/** Covers its parent without a Modal, whose window would take the hardware keys from the screen on Android. */
+export function InlineDialog(props: DialogProps) {
+  return (
+    <View role="dialog" aria-modal aria-label={props.title} style={StyleSheet.absoluteFill}>
+      <DialogBody {...props} />
+    </View>
+  );
+}
+
+function DialogBody({ title, children, actions, footer, onClose, ignoresBackdrop, onAnyTouch }: DialogProps) {
+  const { palette, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
 
   function observeTouch(): boolean {
     onAnyTouch?.();
@@ -45,52 +61,40 @@ export function Dialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={animationType}
-      onRequestClose={onClose}
-    >
-      <SurfaceContext value="accent">
-        <DirectionView style={styles.backdrop} onStartShouldSetResponderCapture={observeTouch}>
-          {!ignoresBackdrop && (
-            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          )}
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[styles.frame, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}
+    <SurfaceContext value="accent">
+      <DirectionView style={styles.backdrop} onStartShouldSetResponderCapture={observeTouch}>
+        {!ignoresBackdrop && (
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        )}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}
+        >
+          <View
+            style={[styles.pill, { backgroundColor: scheme === 'light' ? palette.deep : palette.strongTint }]}
           >
-            <View
-              style={[
-                styles.pill,
-                { backgroundColor: scheme === 'light' ? palette.deep : palette.strongTint },
-              ]}
+            <Text role="heading" variant="heading" size={16} maxScale={1.3} centered>
+              {title}
+            </Text>
+          </View>
+          <View style={[styles.dialog, { backgroundColor: palette.dialog }]}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
             >
-              <Text role="heading" variant="heading" size={16} maxScale={1.3} centered>
-                {title}
-              </Text>
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              <ButtonRow>{actions}</ButtonRow>
+              {footer}
             </View>
-            <View style={[styles.dialog, { backgroundColor: palette.dialog }]}>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                style={styles.scroll}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-              <View style={styles.actions}>
-                <ButtonRow>{actions}</ButtonRow>
-                {footer}
-              </View>
-            </View>
-          </KeyboardAvoidingView>
-        </DirectionView>
-      </SurfaceContext>
-    </Modal>
+          </View>
+        </KeyboardAvoidingView>
+      </DirectionView>
+    </SurfaceContext>
   );
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRestDuration } from '../../domain/counter/touches';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { InlineDialog } from '../../ui/Dialog';
 import { Icon } from '../../ui/Icon';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
@@ -53,7 +53,7 @@ export function CompletionDialog({
   }
 
   return (
-    <Dialog
+    <InlineDialog
       title={t('completion.title')}
       ignoresBackdrop
       onAnyTouch={extendRest}
@@ -102,7 +102,7 @@ export function CompletionDialog({
         </Star>
       </View>
       {summary}
-    </Dialog>
+    </InlineDialog>
   );
 }
 

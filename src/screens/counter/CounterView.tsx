@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -48,11 +47,12 @@ export function CounterView(props: CounterViewProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const isFocused = useIsFocused();
   const volumeCount = useAppSelector((state) => state.settings.volumeCount);
   const [overlay, setOverlay] = useState<'options' | 'reset' | BlackScreenMode | null>(null);
   const { countOne, getLastTouch } = useCounting(props.increment, undoStack);
   const isBlack = overlay === 'dimmed' || overlay === 'locked';
+  // It waits under the touch lock, because a pocket would press its buttons.
+  const showsCompletion = completion !== null && (overlay === null || overlay === 'dimmed');
 
   useKeepAwake();
   useVolumeKeys(volumeCount || overlay === 'locked', countOne);
@@ -63,53 +63,54 @@ export function CounterView(props: CounterViewProps) {
 
   return (
     <>
-      {isBlack ? (
-        <BlackScreen mode={overlay} run={run} onCount={countOne} onExit={closeOverlay} />
-      ) : (
-        <View
-          style={[
-            styles.screen,
-            { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, isCompact ? 4 : 16) },
-          ]}
-        >
-          <TopBar
-            title={props.title}
-            subtitle={props.subtitle}
-            actions={
-              <>
-                {props.topBarAction}
-                <Button
-                  iconOnly
-                  icon="tune-variant"
-                  label={t('options.title')}
-                  onPress={() => setOverlay('options')}
-                />
-              </>
-            }
-          />
-          <CounterPad run={run} progress={props.progress} onCount={countOne} />
-          <View style={styles.controls}>
-            <ControlButton icon="undo" label={t('undo')} disabled={!canUndo} onPress={undoStack.undoLast} />
-            <ControlButton icon="restore" label={t('reset.label')} onPress={() => setOverlay('reset')} />
-            {props.control}
-            <ControlButton
-              icon="volume-plus"
-              label={t('volumeKeys')}
-              checked={volumeCount}
-              onPress={() => dispatch(settingsChanged({ volumeCount: !volumeCount }))}
+      <View aria-hidden={showsCompletion} style={styles.screen}>
+        {isBlack ? (
+          <BlackScreen mode={overlay} run={run} onCount={countOne} onExit={closeOverlay} />
+        ) : (
+          <View
+            style={[
+              styles.screen,
+              { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, isCompact ? 4 : 16) },
+            ]}
+          >
+            <TopBar
+              title={props.title}
+              subtitle={props.subtitle}
+              actions={
+                <>
+                  {props.topBarAction}
+                  <Button
+                    iconOnly
+                    icon="tune-variant"
+                    label={t('options.title')}
+                    onPress={() => setOverlay('options')}
+                  />
+                </>
+              }
             />
-            <ControlButton
-              icon="weather-night"
-              label={t('dimmed.enter')}
-              onPress={() => setOverlay('dimmed')}
-            />
+            <CounterPad run={run} progress={props.progress} onCount={countOne} />
+            <View style={styles.controls}>
+              <ControlButton icon="undo" label={t('undo')} disabled={!canUndo} onPress={undoStack.undoLast} />
+              <ControlButton icon="restore" label={t('reset.label')} onPress={() => setOverlay('reset')} />
+              {props.control}
+              <ControlButton
+                icon="volume-plus"
+                label={t('volumeKeys')}
+                checked={volumeCount}
+                onPress={() => dispatch(settingsChanged({ volumeCount: !volumeCount }))}
+              />
+              <ControlButton
+                icon="weather-night"
+                label={t('dimmed.enter')}
+                onPress={() => setOverlay('dimmed')}
+              />
+            </View>
           </View>
-        </View>
-      )}
+        )}
+      </View>
       {overlay === 'options' && <OptionsDialog onLock={() => setOverlay('locked')} onClose={closeOverlay} />}
       {overlay === 'reset' && <ResetDialog onReset={resetRun} onClose={closeOverlay} />}
-      {/* Under the touch lock it waits, because a pocket would press its buttons. */}
-      {completion && isFocused && (overlay === null || overlay === 'dimmed') && (
+      {showsCompletion && (
         <CompletionDialog
           {...completion}
           getLastTouch={getLastTouch}

@@ -92,7 +92,7 @@ export function DhikrCounter({ dhikr, linkTarget }: { dhikr: Dhikr; linkTarget?:
             : null
         }
       />
-      {isEditingTarget && !isStopped && (
+      {isEditingTarget && (
         <TargetDialog
           target={run.target}
           isGoal={isGoal}

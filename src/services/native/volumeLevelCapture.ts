@@ -2,7 +2,10 @@ import type { VolumeManager } from 'react-native-volume-manager';
 import { clamp } from '../../domain/numbers';
 import type { Unsubscribe } from '../types';
 
-type VolumeLibrary = Pick<typeof VolumeManager, 'addVolumeListener' | 'enable' | 'getVolume' | 'setVolume' | 'showNativeVolumeUI'>;
+type VolumeLibrary = Pick<
+  typeof VolumeManager,
+  'addVolumeListener' | 'enable' | 'getVolume' | 'setVolume' | 'showNativeVolumeUI'
+>;
 
 // A press moves the level by 1/16, and iOS reports levels rounded to 0.05.
 const ANCHOR_RANGE = { min: 0.15, max: 0.85 };
