@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 import { version } from './package.json';
+import { widgetPlugins } from './widgets.config';
 
 const APP_ID = 'app.vird.mobile';
 const ACCENT_COLOR = '#007C7E';
@@ -72,6 +73,7 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: { CFBundleDevelopmentRegion: 'tr' },
     },
     android: {
@@ -92,6 +94,7 @@ export default function createConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      ...widgetPlugins,
       [
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

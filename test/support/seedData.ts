@@ -69,7 +69,7 @@ export function createSessionHistory(sessionCount: number, dayCount: number, tod
 export function toStorageEntries({ slices = {}, tallies = [], dev = {}, now }: SeedData): [string, string][] {
   const allSlices = { ...slices, settings: { onboardingComplete: true, ...slices.settings } };
   const clockOffsetMs = now ? Date.parse(now) - Date.now() : 0;
-  const devValues = { apiUrl: UNREACHABLE_API_URL, clockOffsetMs, ...dev };
+  const devValues = { apiUrl: UNREACHABLE_API_URL, notificationPermission: 'granted', clockOffsetMs, ...dev };
   const persistState = { version: FORMAT_VERSION, rehydrated: true };
   const entries = new Map<string, string>();
   for (const [name, fields] of Object.entries(allSlices))

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { createTouchTracker } from '../../domain/counter/touches';
 import { MAX_COLUMN_WIDTH } from '../../ui/theme/tokens';
 
@@ -20,7 +20,9 @@ export function TapArea({ scrollAreaHeight = 0, onCount, children }: TapAreaProp
     () =>
       Gesture.Manual()
         .runOnJS(true)
-        .onTouchesDown(({ changedTouches }) => {
+        .onTouchesDown(({ changedTouches, pointerType }) => {
+          // Enter on the count button is counted by that button.
+          if (pointerType === PointerType.KEY) return;
           for (const touch of changedTouches)
             if (tracker.handleDown(touch, { width, scrollAreaHeight })) onCount();
         })
