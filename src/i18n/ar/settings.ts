@@ -9,14 +9,12 @@ export const settings = {
   reading: 'القراءة',
   previewSource: '{{surah}}، الآية {{ayah, number}}',
   textSize: 'حجم الخط',
-  layers: 'ما يُعرض',
   edition: 'الترجمة التركية',
   counter: 'العدّاد',
   volumeCount: 'العدّ بزرّي الصوت',
   volumeCountHint: 'عندما تكون شاشة العدّاد مفتوحة فقط',
   more: {
     prayerTools: 'الصلاة والتقويم',
-    practice: 'وِردك',
     app: 'التطبيق',
     plus: {
       title: 'وِرد بلس',

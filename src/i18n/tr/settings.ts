@@ -9,14 +9,12 @@ export const settings = {
   reading: 'Okuma',
   previewSource: '{{surah}}, {{ayah, number}}. ayet',
   textSize: 'Yazı boyutu',
-  layers: 'Gösterilenler',
   edition: 'Meal',
   counter: 'Sayaç',
   volumeCount: 'Ses tuşlarıyla say',
   volumeCountHint: 'Yalnızca sayaç ekranı açıkken',
   more: {
     prayerTools: 'Namaz ve takvim',
-    practice: 'Virdiniz',
     app: 'Uygulama',
     plus: {
       title: 'Vird Plus',

@@ -1,3 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { ListCard } from '../../ui/Card';
+import type { IconName } from '../../ui/Icon';
+import { Ornament } from '../../ui/Ornament';
+import { Row } from '../../ui/Row';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { TabScreen } from '../../ui/TabScreen';
+import { Text } from '../../ui/Text';
+import { PlusCard } from './PlusCard';
+import { ToolGrid } from './ToolGrid';
+
+const LINK_ICONS = {
+  Reminders: 'bell-outline',
+  Memorisation: 'brain',
+  Statistics: 'chart-box-outline',
+  Settings: 'tune-variant',
+  PrayerSettings: 'map-marker-outline',
+  AdhanSettings: 'volume-high',
+  Account: 'account-outline',
+  Sources: 'bookshelf',
+} satisfies Record<string, IconName>;
+
 export function MoreScreen() {
-  return null;
+  const { t } = useTranslation(['settings', 'common']);
+  const { formatDigits } = useFormat();
+  return (
+    <TabScreen calligraphy="الْمَزِيدُ" title={t('common:tabs.More')}>
+      <ScrollContent testID="more-screen">
+        <ToolGrid />
+        <ListCard>
+          <LinkRow routeName="Reminders" />
+          <LinkRow routeName="Memorisation" />
+          <LinkRow routeName="Statistics" />
+        </ListCard>
+        <PlusCard />
+        <SectionHeader title={t('more.app')} />
+        <ListCard>
+          <LinkRow routeName="Settings" />
+          <LinkRow routeName="PrayerSettings" />
+          <LinkRow routeName="AdhanSettings" />
+          <LinkRow routeName="Account" />
+          <LinkRow routeName="Sources" />
+        </ListCard>
+        <View style={styles.footer}>
+          <Ornament />
+          <Text variant="calligraphy" tone="action" centered>
+            {t('common:appName')}
+          </Text>
+          <Text variant="caption" tone="soft" centered>
+            {t('more.version', { version: formatDigits(Constants.expoConfig?.version ?? '') })}
+          </Text>
+        </View>
+      </ScrollContent>
+    </TabScreen>
+  );
 }
+
+function LinkRow({ routeName }: { routeName: keyof typeof LINK_ICONS }) {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon={LINK_ICONS[routeName]}
+      title={t(`more.links.${routeName}.title`)}
+      subtitle={t(`more.links.${routeName}.subtitle`)}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: 12 } });

@@ -14,6 +14,7 @@ import { Divider } from '../../ui/Divider';
 import type { IconName } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/TextField';
+import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 
 export const REF_TYPE_ICONS: Record<RefType, IconName> = {
   dua: 'open-hands',
@@ -32,6 +33,7 @@ export function DhikrSearchList({ onSelect }: { onSelect(dhikr: Dhikr): void }) 
   const query = useDeferredValue(typedQuery);
   const queryKey = splitDhikrId(getFreeDhikrId(query)).refId;
   const isSearching = queryKey !== '';
+  const listRef = useScrollToTopOnChange<Dhikr>(isSearching ? query : group);
 
   const dhikrs = useMemo(() => {
     const namedDhikrs = namedCounters
@@ -55,7 +57,7 @@ export function DhikrSearchList({ onSelect }: { onSelect(dhikr: Dhikr): void }) 
         )}
       </View>
       <FlashList
-        key={isSearching ? 'search' : group}
+        ref={listRef}
         data={dhikrs}
         keyExtractor={({ dhikrId }) => dhikrId}
         keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DhikrId } from '../../domain/counter/dhikrId';
 import { getRunStartDate } from '../../domain/counter/tally';
 import { useFormat } from '../../i18n/useFormat';
+import { counters } from '../../state/counter/records';
 import { useAppSelector } from '../../state/hooks';
 import { AccentCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -18,7 +19,10 @@ import { useOpenCounter } from './useOpenCounter';
 /** Leads back to the dhikr that was counted last. Renders nothing before the first count. */
 export function ResumeCard() {
   const dhikrId = useAppSelector((state) => state.counterStatus.lastDhikrId);
-  return dhikrId && <LastDhikrCard dhikrId={dhikrId} />;
+  const isDeleted = useAppSelector(
+    (state) => dhikrId !== null && counters.selectTable(state)[dhikrId]?.deleted,
+  );
+  return dhikrId === null || isDeleted ? null : <LastDhikrCard dhikrId={dhikrId} />;
 }
 
 function LastDhikrCard({ dhikrId }: { dhikrId: DhikrId }) {

@@ -1,1 +1,4 @@
-export const settingsScreens = [];
+export const settingsScreens = [
+  { name: 'settings-more', path: '/more' },
+  { name: 'settings', path: '/settings' },
+];

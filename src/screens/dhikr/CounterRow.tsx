@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import type { DhikrId } from '../../domain/counter/dhikrId';
+import { useFormat } from '../../i18n/useFormat';
+import { Icon } from '../../ui/Icon';
+import { ProgressRing } from '../../ui/Progress';
+import { Row, type RowProps } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme/context';
+import { useCounterProgress } from '../shared/useCounterProgress';
+import { useOpenCounter } from '../shared/useOpenCounter';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
+interface CounterRowProps extends Pick<RowProps, 'subtitle' | 'control' | 'testID'> {
+  dhikrId: DhikrId;
+}
+
+/** A stored counter with its progress. Pressing it opens the counter. */
+export function CounterRow({ dhikrId, subtitle, ...rowProps }: CounterRowProps) {
+  const { t } = useTranslation('dhikr');
+  const { language, formatPercent, joinDetails } = useFormat();
+  const colors = useColors();
+  const openCounter = useOpenCounter();
+  const { dhikr, run, count } = useCounterProgress(dhikrId);
+  const progressText = t('progress', { current: count, target: run.target });
+  const isProgressInSubtitle = useIsNarrowLayout() || subtitle === undefined;
+  return (
+    <Row
+      {...rowProps}
+      title={dhikr.title[language]}
+      subtitle={joinDetails(isProgressInSubtitle && progressText, subtitle)}
+      leading={
+        <ProgressRing fraction={count / run.target}>
+          {count >= run.target ? (
+            <Icon name="check" color={colors.action} />
+          ) : (
+            <Text variant="label" size={11} maxScale={1.1} tone="action">
+              {formatPercent(count, run.target)}
+            </Text>
+          )}
+        </ProgressRing>
+      }
+      trailing={
+        !isProgressInSubtitle && (
+          <Text tone="soft" size={14}>
+            {progressText}
+          </Text>
+        )
+      }
+      onPress={() => openCounter(dhikr)}
+    />
+  );
+}
