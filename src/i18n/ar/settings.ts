@@ -39,6 +39,7 @@ export const settings = {
       Account: { title: 'الحساب', subtitle: 'بياناتك معك في كل هاتف' },
       Sources: { title: 'المصادر', subtitle: 'النصوص والترجمات والروايات' },
     },
+    sessionExpired: 'انتهت جلستك، سجّل الدخول من جديد',
     version: 'الإصدار {{version}}',
   },
 };

@@ -39,6 +39,7 @@ export const settings = {
       Account: { title: 'Hesap', subtitle: 'Kayıtlarınız her telefonda sizinle' },
       Sources: { title: 'Kaynaklar', subtitle: 'Metinler, mealler ve rivayetler' },
     },
+    sessionExpired: 'Oturumunuz sona erdi; yeniden giriş yapın',
     version: 'Sürüm {{version}}',
   },
 };

@@ -1,13 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type Dhikr, findDhikr, resolveDhikrName } from '../../content/dhikr';
 import { MAX_LABEL_LENGTH } from '../../domain/counter/dhikrId';
 import { StackScreen } from '../../ui/StackScreen';
 import type { ScreenProps } from '../routes';
 import { DhikrSearchList } from '../shared/DhikrSearchList';
-import { findLinkedDhikr } from '../shared/findLinkedDhikr';
 import { NotFoundScreen } from '../shared/NotFoundScreen';
 import { GoalForm } from './GoalForm';
-import { useState } from 'react';
-import type { Dhikr } from '../../content/dhikr';
+
+function findLinkedDhikr(refType: string, refId = ''): Dhikr | undefined {
+  if (refType === 'free') return resolveDhikrName(refId);
+  const dhikrId = `${refType}:${refId}`;
+  return /^dua:|^(surah|name):[1-9]\d*$/.test(dhikrId) ? findDhikr(dhikrId as Dhikr['dhikrId']) : undefined;
+}
 
 export function GoalEditorScreen({ route: { params } }: ScreenProps<'GoalEditor'>) {
   const { t } = useTranslation('counter');

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import { selectSignedInAccount } from '../../state/account/account';
+import { useAppSelector } from '../../state/hooks';
 import { ListCard } from '../../ui/Card';
 import type { IconName } from '../../ui/Icon';
 import { Ornament } from '../../ui/Ornament';
@@ -43,7 +45,7 @@ export function MoreScreen() {
           <LinkRow routeName="Settings" />
           <LinkRow routeName="PrayerSettings" />
           <LinkRow routeName="AdhanSettings" />
-          <LinkRow routeName="Account" />
+          <AccountRow />
           <LinkRow routeName="Sources" />
         </ListCard>
         <View style={styles.footer}>
@@ -60,14 +62,21 @@ export function MoreScreen() {
   );
 }
 
-function LinkRow({ routeName }: { routeName: keyof typeof LINK_ICONS }) {
+function AccountRow() {
+  const { t } = useTranslation('settings');
+  const email = useAppSelector((state) => selectSignedInAccount(state)?.email);
+  const isExpired = useAppSelector((state) => state.account.status === 'expired');
+  return <LinkRow routeName="Account" subtitle={isExpired ? t('more.sessionExpired') : email} />;
+}
+
+function LinkRow({ routeName, subtitle }: { routeName: keyof typeof LINK_ICONS; subtitle?: string }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   return (
     <Row
       icon={LINK_ICONS[routeName]}
       title={t(`more.links.${routeName}.title`)}
-      subtitle={t(`more.links.${routeName}.subtitle`)}
+      subtitle={subtitle ?? t(`more.links.${routeName}.subtitle`)}
       onPress={() => navigation.navigate(routeName)}
     />
   );

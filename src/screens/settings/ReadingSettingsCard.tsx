@@ -1,7 +1,5 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { listEditions } from '../../content/quran';
 import { TEXT_SCALE_RANGE } from '../../domain/settings';
 import { useFormat } from '../../i18n/useFormat';
@@ -9,9 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { settingsChanged } from '../../state/settings';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
-import { DirectionView } from '../../ui/direction';
-import { useTheme } from '../../ui/theme/context';
-import { MIN_TOUCH_SIZE } from '../../ui/theme/tokens';
+import { Slider } from '../../ui/Slider';
 import { ReadingToolbar } from '../shared/ReadingToolbar';
 import { LabelledSetting } from './LabelledSetting';
 import { VersePreview } from './VersePreview';
@@ -36,35 +32,18 @@ export function ReadingSettingsCard() {
 function TextSizeSlider({ onSlidingChange }: { onSlidingChange(isSliding: boolean): void }) {
   const { t } = useTranslation('settings');
   const { formatPercent, joinDetails } = useFormat();
-  const { palette, direction } = useTheme();
   const dispatch = useAppDispatch();
   const percent = toPercent(useAppSelector((state) => state.settings.fontScale));
-  const minPercent = toPercent(TEXT_SCALE_RANGE.min);
-  const maxPercent = toPercent(TEXT_SCALE_RANGE.max);
+  const { min, max, step } = TEXT_SCALE_RANGE;
   return (
     <LabelledSetting label={joinDetails(t('textSize'), formatPercent(percent, 100))}>
-      {/* Platforms differ in whether a slider follows its parent's direction; `inverted` is the same on all. */}
-      <DirectionView direction="ltr">
-        <Slider
-          aria-label={t('textSize')}
-          aria-valuemin={minPercent}
-          aria-valuemax={maxPercent}
-          aria-valuenow={percent}
-          inverted={direction === 'rtl'}
-          minimumValue={minPercent}
-          maximumValue={maxPercent}
-          step={toPercent(TEXT_SCALE_RANGE.step)}
-          value={percent}
-          tapToSeek
-          onValueChange={(value) => dispatch(settingsChanged({ fontScale: value / 100 }))}
-          onSlidingStart={() => onSlidingChange(true)}
-          onSlidingComplete={() => onSlidingChange(false)}
-          minimumTrackTintColor={palette.action}
-          maximumTrackTintColor={palette.strongTint}
-          thumbTintColor={palette.action}
-          style={styles.slider}
-        />
-      </DirectionView>
+      <Slider
+        label={t('textSize')}
+        value={percent}
+        range={{ min: toPercent(min), max: toPercent(max), step: toPercent(step) }}
+        onChange={(value) => dispatch(settingsChanged({ fontScale: value / 100 }))}
+        onSlidingChange={onSlidingChange}
+      />
     </LabelledSetting>
   );
 }
@@ -83,5 +62,3 @@ function EditionChoice() {
     </LabelledSetting>
   );
 }
-
-const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_SIZE } });

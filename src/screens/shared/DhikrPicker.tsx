@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Dhikr } from '../../content/dhikr';
 import { Button } from '../../ui/Button';
 import { DirectionView } from '../../ui/direction';
 import { ScreenFrame, Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/context';
 import { MAX_COLUMN_WIDTH } from '../../ui/theme/tokens';
-import { useReducedMotion } from '../../ui/useReducedMotion';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DhikrSearchList } from './DhikrSearchList';
 
 interface DhikrPickerProps {
@@ -19,6 +19,7 @@ interface DhikrPickerProps {
 /** A full-screen choice of any countable text. Open while mounted; close any Dialog first. */
 export function DhikrPicker({ onSelect, onClose }: DhikrPickerProps) {
   const { t } = useTranslation(['dhikr', 'common']);
+  const { isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -26,7 +27,7 @@ export function DhikrPicker({ onSelect, onClose }: DhikrPickerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('picker.title')}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <DirectionView style={styles.column}>
