@@ -1,5 +1,5 @@
 import { JUZ_COUNT, PAGE_COUNT } from '../../src/domain/quran/mushaf';
-import type { Juz, MushafPage, Surah, VerseKey, VerseRange } from '../../src/domain/quran/types';
+import type { Juz, MushafPage, Segments, Surah, VerseKey } from '../../src/domain/quran/types';
 import { SURAH_NAMES } from './surahNames';
 
 export interface VerseLocation extends VerseKey {
@@ -17,8 +17,10 @@ function findDivision(locations: VerseLocation[], kind: 'surah' | 'juz' | 'page'
   return { verses, firstVerse };
 }
 
-function groupIntoSegments(verses: VerseKey[]): VerseRange[] {
-  const segments: VerseRange[] = [];
+function groupIntoSegments(firstVerse: VerseKey, verses: VerseKey[]): Segments {
+  const segments: Segments = [
+    { surah: firstVerse.surah, fromAyah: firstVerse.ayah, toAyah: firstVerse.ayah },
+  ];
   for (const { surah, ayah } of verses) {
     const lastSegment = segments.at(-1);
     if (lastSegment?.surah === surah) lastSegment.toAyah = ayah;
@@ -28,13 +30,14 @@ function groupIntoSegments(verses: VerseKey[]): VerseRange[] {
 }
 
 export function createSurahs(locations: VerseLocation[], isMeccan: (surah: number) => boolean): Surah[] {
-  return SURAH_NAMES.map(([turkishName, arabicTitle], index) => {
+  return SURAH_NAMES.map(([turkishName, arabicTitle, nameMeaning], index) => {
     const number = index + 1;
     const { verses, firstVerse } = findDivision(locations, 'surah', number);
     return {
       number,
       name: { tr: turkishName, ar: arabicTitle.replace(VOWEL_MARKS, '') },
       arabicTitle,
+      nameMeaning,
       verseCount: verses.length,
       revelation: isMeccan(number) ? 'meccan' : 'medinan',
       firstPage: firstVerse.page,
@@ -46,7 +49,7 @@ export function createJuzList(locations: VerseLocation[]): Juz[] {
   return Array.from({ length: JUZ_COUNT }, (_, index) => {
     const number = index + 1;
     const { verses, firstVerse } = findDivision(locations, 'juz', number);
-    return { number, firstPage: firstVerse.page, segments: groupIntoSegments(verses) };
+    return { number, firstPage: firstVerse.page, segments: groupIntoSegments(firstVerse, verses) };
   });
 }
 
@@ -54,6 +57,11 @@ export function createPages(locations: VerseLocation[]): MushafPage[] {
   return Array.from({ length: PAGE_COUNT }, (_, index) => {
     const number = index + 1;
     const { verses, firstVerse } = findDivision(locations, 'page', number);
-    return { number, juz: firstVerse.juz, hizb: firstVerse.hizb, segments: groupIntoSegments(verses) };
+    return {
+      number,
+      juz: firstVerse.juz,
+      hizb: firstVerse.hizb,
+      segments: groupIntoSegments(firstVerse, verses),
+    };
   });
 }

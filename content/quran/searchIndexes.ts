@@ -17,6 +17,8 @@ export function buildSearchIndexes(context: BuildContext): void {
     // A merged pair is indexed once, at its first verse.
     return meaning?.fromAyah === verse.ayah ? foldWords(meaning.text) : '';
   });
-  const surahNameKeys = SURAH_NAMES.map((names) => [...new Set(names.flatMap(createNameKeys))]);
+  const surahNameKeys = SURAH_NAMES.map(([turkishName, arabicTitle, , ...aliases]) => [
+    ...new Set([turkishName, arabicTitle, ...aliases].flatMap(createNameKeys)),
+  ]);
   context.writeJson('quran-search/surah-names.json', surahNameKeys);
 }

@@ -8,6 +8,7 @@ import type {
   VerseKey,
   VerseRange,
 } from '../domain/quran/types';
+import { formatVerseKey, isInRange } from '../domain/quran/verseKey';
 
 export { getVerseMeaning, listMeanings } from '../domain/quran/meaning';
 
@@ -29,9 +30,32 @@ export function listJuz(): Juz[] {
   return require('../../assets/content/quran-metadata/juz.json');
 }
 
+export function getJuz(juz: number): Juz {
+  return getByNumber(listJuz(), juz, 'juz');
+}
+
+function listPages(): MushafPage[] {
+  return require('../../assets/content/quran-metadata/pages.json');
+}
+
 export function getPage(page: number): MushafPage {
-  const pages: MushafPage[] = require('../../assets/content/quran-metadata/pages.json');
-  return getByNumber(pages, page, 'page');
+  return getByNumber(listPages(), page, 'page');
+}
+
+export function hasVerse({ surah, ayah }: VerseKey): boolean {
+  const verseCount = listSurahs()[surah - 1]?.verseCount ?? 0;
+  return Number.isInteger(ayah) && ayah >= 1 && ayah <= verseCount;
+}
+
+function getContainingNumber(divisions: (Juz | MushafPage)[], verse: VerseKey): number {
+  const division = divisions.find(({ segments }) => segments.some((range) => isInRange(verse, range)));
+  if (!division) throw new RangeError(`verse=${formatVerseKey(verse)} does not exist.`);
+  return division.number;
+}
+
+/** Reads only metadata. No surah file is parsed. */
+export function locateVerse(verse: VerseKey): Pick<Verse, 'juz' | 'page'> {
+  return { juz: getContainingNumber(listJuz(), verse), page: getContainingNumber(listPages(), verse) };
 }
 
 /** The editions in this build, the default first. */
@@ -52,11 +76,11 @@ export function getVerse({ surah, ayah }: VerseKey): Verse {
 
 /** Whole verses: word indexes in `range` are ignored. */
 export function getRangeVerses(range: VerseRange): Verse[] {
-  return getVerses(range.surah).filter(({ ayah }) => ayah >= range.fromAyah && ayah <= range.toAyah);
+  return getVerses(range.surah).filter((verse) => isInRange(verse, range));
 }
 
 export function getJuzVerses(juz: number): Verse[] {
-  return getByNumber(listJuz(), juz, 'juz').segments.flatMap(getRangeVerses);
+  return getJuz(juz).segments.flatMap(getRangeVerses);
 }
 
 export function getPageVerses(page: number): Verse[] {

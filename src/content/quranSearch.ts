@@ -1,4 +1,4 @@
-import { findHighlights, type TextRange } from '../domain/quran/search/fullText';
+import { findArabicHighlights, findHighlights, type TextRange } from '../domain/quran/search/fullText';
 import { runSearch, type SearchResult, type VerseHit } from '../domain/quran/search/search';
 import type { SelectableEdition, Verse, VerseMeaning } from '../domain/quran/types';
 import { getVerse, getVerseMeaning, listEditions, listSurahs } from './quran';
@@ -7,7 +7,7 @@ export interface HitDetails {
   verse: Verse;
   /** From the edition that matched, which can differ from the preferred one. */
   meaning: VerseMeaning;
-  /** Offsets into `meaning.text`. */
+  /** Offsets into the text that matched: `verse.arabic` or `meaning.text`. */
   highlights: TextRange[];
 }
 
@@ -31,5 +31,9 @@ export function searchQuran(query: string, preferredEdition: SelectableEdition):
 export function getHitDetails(hit: VerseHit, query: string, preferredEdition: SelectableEdition): HitDetails {
   const verse = getVerse(hit);
   const meaning = getVerseMeaning(verse, hit.matchedIn === 'arabic' ? preferredEdition : hit.matchedIn);
-  return { verse, meaning, highlights: findHighlights(meaning.text, query) };
+  const highlights =
+    hit.matchedIn === 'arabic'
+      ? findArabicHighlights(verse.arabic, query)
+      : findHighlights(meaning.text, query);
+  return { verse, meaning, highlights };
 }

@@ -9,3 +9,7 @@ const AT_TAWBA = 9;
 export function hasBasmalaLine(surah: number): boolean {
   return surah !== AL_FATIHA && surah !== AT_TAWBA;
 }
+
+export function isPageNumber(page: number): boolean {
+  return Number.isInteger(page) && page >= 1 && page <= PAGE_COUNT;
+}

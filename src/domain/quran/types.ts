@@ -5,6 +5,8 @@ export interface Surah {
   name: LocalizedText;
   /** The vocalised Arabic name, for display in the Quran font. */
   arabicTitle: string;
+  /** The Turkish meaning of the name. */
+  nameMeaning: string;
   verseCount: number;
   revelation: 'meccan' | 'medinan';
   firstPage: number;
@@ -55,11 +57,13 @@ export interface Verse extends VerseKey {
   marks: MarkKind[];
 }
 
+/** One range for each surah in a juz or on a page. */
+export type Segments = [VerseRange, ...VerseRange[]];
+
 export interface Juz {
   number: number;
   firstPage: number;
-  /** One range for each surah in the juz. */
-  segments: VerseRange[];
+  segments: Segments;
 }
 
 /** `juz` and `hizb` (1-60) are those of the page's first verse. */
@@ -67,5 +71,5 @@ export interface MushafPage {
   number: number;
   juz: number;
   hizb: number;
-  segments: VerseRange[];
+  segments: Segments;
 }

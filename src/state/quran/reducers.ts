@@ -1,1 +1,3 @@
-export const quranReducers = {};
+import { bookmarks, readingPositions } from './records';
+
+export const quranReducers = { bookmarks: bookmarks.reducer, readingPositions: readingPositions.reducer };

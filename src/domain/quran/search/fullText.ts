@@ -64,10 +64,28 @@ export function findArabicMatches(query: string, entries: string[]): number[] {
   return findIndexes(entries, (entry) => terms.every((term) => entry.includes(term)));
 }
 
+function findWordRanges(text: string, wordPattern: RegExp, isMatch: (word: string) => boolean): TextRange[] {
+  return [...text.matchAll(wordPattern)]
+    .filter(([word]) => isMatch(word))
+    .map((match) => ({ start: match.index, end: match.index + match[0].length }));
+}
+
 /** The words of `meaning` that start with a term of `query`. */
 export function findHighlights(meaning: string, query: string): TextRange[] {
   const terms = listTerms(foldWords(query));
-  return [...meaning.matchAll(LATIN_WORD)]
-    .filter(([word]) => terms.some((term) => foldWords(word).startsWith(term)))
-    .map((match) => ({ start: match.index, end: match.index + match[0].length }));
+  return findWordRanges(meaning, LATIN_WORD, (word) => {
+    const foldedWord = foldWords(word);
+    return terms.some((term) => foldedWord.startsWith(term));
+  });
+}
+
+/** The words of `arabic` that contain a term of `query`. A term of one or two letters must be a whole word. */
+export function findArabicHighlights(arabic: string, query: string): TextRange[] {
+  const terms = listTerms(foldArabicWords(query)).map((term) =>
+    term.length < MIN_LOOSE_LETTER_COUNT ? createIndexEntry(term) : term,
+  );
+  return findWordRanges(arabic, /\S+/g, (word) => {
+    const entry = createIndexEntry(foldArabicWords(word));
+    return terms.some((term) => entry.includes(term));
+  });
 }
