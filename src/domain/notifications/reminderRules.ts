@@ -1,0 +1,25 @@
+import type { Sequence } from '../counter/sequence';
+import type { IsoDate } from '../dates';
+import { cleanText } from '../text/normalize';
+import { MAX_REMINDER_TITLE_LENGTH, type ReminderFields } from './records';
+
+export type ReminderError = 'titleMissing' | 'titleTooLong' | 'daysMissing' | 'stepsMissing';
+
+export function validateReminder({ kind, title, days, steps }: ReminderFields): ReminderError[] {
+  const titleLength = cleanText(title).length;
+  const errors: ReminderError[] = [];
+  if (titleLength === 0) errors.push('titleMissing');
+  if (titleLength > MAX_REMINDER_TITLE_LENGTH) errors.push('titleTooLong');
+  if (days.length === 0) errors.push('daysMissing');
+  if (kind === 'routine' && steps.length === 0) errors.push('stepsMissing');
+  return errors;
+}
+
+/** The id is shortened because it repeats in the run key of every stored tally. */
+export function createRoutineSequence({ id, steps }: ReminderFields, date: IsoDate): Sequence {
+  return { id: `routine-${id.slice(-8)}`, date, steps };
+}
+
+export function getRoutinePath(id: string): string {
+  return `routines/${encodeURIComponent(id)}`;
+}

@@ -1,0 +1,37 @@
+import { getWeekday, listDates } from '../dates';
+import { toTimestamp, toZonedDate } from '../prayer/timeZone';
+import type { WeeklySchedule } from './records';
+import type { NotificationTrigger } from './types';
+
+/** Each is in display order, from Monday. */
+export const DAY_PRESETS = {
+  everyDay: [1, 2, 3, 4, 5, 6, 0],
+  weekdays: [1, 2, 3, 4, 5],
+  weekend: [6, 0],
+};
+export type DayPreset = keyof typeof DAY_PRESETS;
+export const DAY_PRESET_NAMES: readonly DayPreset[] = ['everyDay', 'weekdays', 'weekend'];
+
+export function sortDays(days: readonly number[]): number[] {
+  return DAY_PRESETS.everyDay.filter((day) => days.includes(day));
+}
+
+export function findDayPreset(days: readonly number[]): DayPreset | undefined {
+  return DAY_PRESET_NAMES.find((name) => DAY_PRESETS[name].join() === sortDays(days).join());
+}
+
+/** The first timestamp after `now`. Infinity if `days` is empty. */
+export function getNextOccurrence({ days, time }: WeeklySchedule, timeZone: string, now: number): number {
+  // Eight dates, because today's occurrence may have passed.
+  const timestamps = listDates(toZonedDate(now, timeZone), 8)
+    .filter((date) => days.includes(getWeekday(date)))
+    .map((date) => toTimestamp(date, time, timeZone));
+  return Math.min(...timestamps.filter((timestamp) => timestamp > now));
+}
+
+/** A date trigger's own timestamp, or a repeating trigger's first occurrence after `now`. */
+export function getTriggerTimestamp(trigger: NotificationTrigger, now: number): number {
+  if (trigger.type === 'date') return trigger.timestamp;
+  const days = trigger.type === 'weekly' ? [trigger.weekday] : DAY_PRESETS.everyDay;
+  return getNextOccurrence({ days, time: trigger.time }, trigger.timeZone, now);
+}
