@@ -110,7 +110,11 @@ export function listReminderNotifications(input: PlanInput): PlannedNotification
     .filter(({ enabled }) => enabled)
     .flatMap((reminder): PlannedNotification[] => {
       const { id, days, time } = reminder;
-      const fields = { kind: 'reminder', channel: 'reminder', ...content.getReminderContent(reminder) } as const;
+      const fields = {
+        kind: 'reminder',
+        channel: 'reminder',
+        ...content.getReminderContent(reminder),
+      } as const;
       if (findDayPreset(days) === 'everyDay') {
         return [{ ...fields, id: `reminder/${id}/daily`, trigger: { type: 'daily', time, timeZone } }];
       }

@@ -63,3 +63,10 @@ export function getDefaultPrayerAlert(id: PrayerName): PrayerAlertFields {
 export function getDefaultDailyAlert(id: DailyAlertId): DailyAlertFields {
   return { id, enabled: false, time: id === 'verse' ? '09:00' : '21:00' };
 }
+
+/** The next offset in `direction` (1 or -1): by one minute up to five from the prayer time, then by five. */
+export function getAdjacentOffset(offsetMinutes: number, direction: number): number {
+  const nextMinute = offsetMinutes + direction;
+  if (Math.abs(nextMinute) <= 5) return nextMinute;
+  return (direction > 0 ? Math.ceil(nextMinute / 5) : Math.floor(nextMinute / 5)) * 5;
+}

@@ -1,9 +1,23 @@
 import type { Sequence } from '../counter/sequence';
 import type { IsoDate } from '../dates';
 import { cleanText } from '../text/normalize';
-import { MAX_REMINDER_TITLE_LENGTH, type ReminderFields } from './records';
+import { MAX_REMINDER_TITLE_LENGTH, type ReminderFields, type ReminderKind } from './records';
+import { DAY_PRESETS } from './schedule';
 
 export type ReminderError = 'titleMissing' | 'titleTooLong' | 'daysMissing' | 'stepsMissing';
+
+export function createReminderDraft(id: string, kind: ReminderKind): ReminderFields {
+  return {
+    id,
+    kind,
+    title: '',
+    days: DAY_PRESETS.everyDay,
+    time: '07:00',
+    enabled: true,
+    item: null,
+    steps: [],
+  };
+}
 
 export function validateReminder({ kind, title, days, steps }: ReminderFields): ReminderError[] {
   const titleLength = cleanText(title).length;

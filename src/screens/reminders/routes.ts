@@ -1,5 +1,21 @@
+import { COUNTER_SCREEN_OPTIONS } from '../counter/routes';
 import type { RouteDefinitions } from '../routeTypes';
+import { AdhanSettingsScreen } from './AdhanSettingsScreen';
+import { ReminderEditorScreen } from './ReminderEditorScreen';
+import { RemindersScreen } from './RemindersScreen';
+import { RoutineScreen } from './RoutineScreen';
 
-export type ReminderRouteParams = { Reminders: undefined; AdhanSettings: undefined; Routine: { id: string } };
+export type ReminderRouteParams = {
+  Reminders: undefined;
+  /** `id` edits a record. Without it, `kind` (reminder or routine) says what to create. */
+  ReminderEditor: { id?: string; kind?: string } | undefined;
+  AdhanSettings: undefined;
+  Routine: { id: string };
+};
 
-export const reminderRoutes: Partial<RouteDefinitions<ReminderRouteParams>> = {};
+export const reminderRoutes: RouteDefinitions<ReminderRouteParams> = {
+  Reminders: { getComponent: () => RemindersScreen, link: 'reminders' },
+  ReminderEditor: { getComponent: () => ReminderEditorScreen, link: 'reminders/edit' },
+  AdhanSettings: { getComponent: () => AdhanSettingsScreen, link: 'adhan' },
+  Routine: { getComponent: () => RoutineScreen, link: 'routines/:id', options: COUNTER_SCREEN_OPTIONS },
+};

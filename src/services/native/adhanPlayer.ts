@@ -6,7 +6,10 @@ import type { Unsubscribe } from '../types';
 type AudioLibrary = Pick<typeof ExpoAudio, 'createAudioPlayer' | 'setAudioModeAsync'>;
 
 /** `alertSettings` is null on iOS. */
-export function createAdhanPlayer(audio: AudioLibrary, alertSettings: AlertSettingsModule | null): AdhanPlayer {
+export function createAdhanPlayer(
+  audio: AudioLibrary,
+  alertSettings: AlertSettingsModule | null,
+): AdhanPlayer {
   let stopCurrentPlayback: Unsubscribe | undefined;
 
   function play(asset: number, onEnd: () => void): Unsubscribe {

@@ -55,7 +55,12 @@ function toTriggerInput(
       return { type: TriggerType.DAILY, channelId, ...splitTime(trigger.time) };
     case 'weekly':
       // The library numbers weekdays 1 to 7 from Sunday.
-      return { type: TriggerType.WEEKLY, channelId, weekday: trigger.weekday + 1, ...splitTime(trigger.time) };
+      return {
+        type: TriggerType.WEEKLY,
+        channelId,
+        weekday: trigger.weekday + 1,
+        ...splitTime(trigger.time),
+      };
   }
 }
 

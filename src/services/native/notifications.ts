@@ -10,7 +10,10 @@ import { createNotificationPermissions } from './notificationPermissions';
 import { createNotificationScheduler } from './notificationScheduler';
 
 export const notificationServices: NotificationServices = {
-  notificationScheduler: createNotificationScheduler(Notifications, Platform.OS === 'ios' ? 'ios' : 'android'),
+  notificationScheduler: createNotificationScheduler(
+    Notifications,
+    Platform.OS === 'ios' ? 'ios' : 'android',
+  ),
   notificationPermissions: createNotificationPermissions(Notifications, alertSettings, () =>
     Linking.openSettings(),
   ),

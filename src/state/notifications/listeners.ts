@@ -1,4 +1,34 @@
-import type { AppStore } from '../types';
 import type { Services } from '../../services/types';
+import { observeState } from '../observeState';
+import { selectTimesSource } from '../prayer/selectors';
+import type { AppStore } from '../types';
+import { subscribeToMinutes } from './minuteTimer';
+import { syncNotifications } from './scheduler';
 
-export function startNotificationListeners(_store: AppStore, _services: Services): void {}
+export function startNotificationListeners(store: AppStore, services: Services): void {
+  const { clock, lifecycle } = services;
+  let plannedTimeZone: string;
+
+  function reschedule(): void {
+    plannedTimeZone = clock.getTimeZone();
+    void store.dispatch(syncNotifications());
+  }
+
+  reschedule();
+  observeState(
+    store,
+    (state) => [
+      selectTimesSource(state),
+      state.settings.language,
+      state.settings.adhanMuted,
+      state.reminders.byId,
+      state.prayerAlerts.byId,
+      state.dailyAlerts.byId,
+    ],
+    reschedule,
+  );
+  // This also covers a permission that was changed in the system settings.
+  lifecycle.subscribe((isForeground) => isForeground && reschedule());
+  // React Native has no event for a change of time zone.
+  subscribeToMinutes(services, () => clock.getTimeZone() !== plannedTimeZone && reschedule());
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Star } from '../../ui/Star';
+import Svg, { Circle } from 'react-native-svg';
+import { getCirclePoint } from '../../ui/geometry';
+import { useTheme } from '../../ui/theme/context';
+
+const SIZE = 76;
+const BEAD_COUNT = 24;
+const BEAD_RADIUS = 2;
+
+/** An icon in a star within a ring of beads, for an accent surface. */
+export function Medallion({ icon }: { icon: IconName }) {
+  const { bead } = useTheme().palette;
+  return (
+    <View aria-hidden style={styles.medallion}>
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+        {Array.from({ length: BEAD_COUNT }, (_, index) => {
+          const { x, y } = getCirclePoint(SIZE / 2, SIZE / 2 - BEAD_RADIUS, index / BEAD_COUNT);
+          return <Circle key={index} cx={x} cy={y} r={BEAD_RADIUS} fill={bead} />;
+        })}
+      </Svg>
+      <Star size={SIZE - 18} stroke={bead}>
+        <Icon name={icon} size={24} color={bead} />
+      </Star>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  medallion: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+});
