@@ -30,7 +30,10 @@ function createCategory({ id, title, note, entries, items = [] }: CategoryEntry,
       dhikrId: item.dhikrId,
       count: item.count ?? getDefaultCount(duas, item),
     })),
-    sources: [...distinctEvidence].map(createNarrationSource),
+    sources: [...distinctEvidence].map((evidence) => ({
+      ...createNarrationSource(evidence),
+      dhikrIds: items.filter((item) => item.evidence === evidence).map(({ dhikrId }) => dhikrId),
+    })),
   };
 }
 

@@ -30,12 +30,8 @@ function formatSource(entry: DuaEntry): LocalizedText {
 }
 
 function formatNote(entry: DuaEntry): LocalizedText | undefined {
-  const { note, evidence, isCountCustomary } = entry;
+  const { note, isCountCustomary } = entry;
   const sentences = note ? [note] : [];
-  if (evidence) {
-    const citation = formatCitation(evidence.narration);
-    sentences.push({ tr: `Bk. ${citation.tr}.`, ar: `انظر: ${citation.ar}.` });
-  }
   if (isCountCustomary) sentences.push(CUSTOMARY_COUNT_NOTE);
   if ('narration' in entry && entry.narration.grade === 'weak') sentences.push(WEAK_GRADE_NOTE);
   return sentences.length > 0 ? joinTexts(sentences, ' ') : undefined;

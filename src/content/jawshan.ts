@@ -16,8 +16,11 @@ const PAGE_LOADERS: (() => JawshanPage)[] = [
 ];
 
 /** `pageNumber` is 1-based. Only the requested page is loaded. */
-export function findJawshanPage(pageNumber: number): JawshanPage | undefined {
-  return PAGE_LOADERS[pageNumber - 1]?.();
+export function getJawshanPage(pageNumber: number): JawshanPage {
+  const loadPage = PAGE_LOADERS[pageNumber - 1];
+  if (!loadPage)
+    throw new RangeError(`pageNumber=${pageNumber} is outside the range 1-${PAGE_LOADERS.length}.`);
+  return loadPage();
 }
 
 export function getJawshanInfo(): JawshanInfo {

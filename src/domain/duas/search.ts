@@ -16,7 +16,7 @@ const ARABIC_PREFIX = /^[وفب]?ال(?=..)/;
 const REPEATED_LATIN_LETTER = /([a-z])\1+/g;
 const MIN_JOINED_LENGTH = 6;
 
-function createSearchKey(...texts: (string | undefined)[]): SearchKey {
+export function createSearchKey(...texts: (string | undefined)[]): SearchKey {
   const words = foldArabicWords(texts.join(' '))
     .replace(REPEATED_LATIN_LETTER, '$1')
     .split(' ')
@@ -48,22 +48,30 @@ function containsTerm(key: SearchKey, term: string): boolean {
   return key.words.some((word) => word.startsWith(term) || word.replace(ARABIC_PREFIX, '').startsWith(term));
 }
 
-/** Exact titles come first, then matches in titles, keywords, categories and the text itself. */
-export function searchDuaIndex(index: DuaIndex, query: string): Dua[] {
-  const { words, joined } = createSearchKey(query);
-  if (words.length === 0) return [];
+function createMatcher({ words, joined }: SearchKey): (key: SearchKey) => boolean {
   const topicWords = words.filter((word) => !FILLER_WORDS.has(word));
   const terms = [...new Set(topicWords.length > 0 ? topicWords : words)];
-
-  const matchesQuery = (key: SearchKey) =>
+  if (terms.length === 0) return () => false;
+  return (key) =>
     terms.every((term) => containsTerm(key, term)) ||
     (joined.length >= MIN_JOINED_LENGTH && key.joined.includes(joined));
+}
 
+/** Matches as the dua search does, but keeps the order of `items`. */
+export function filterByQuery<T>(items: readonly T[], query: string, getKey: (item: T) => SearchKey): T[] {
+  const matchesQuery = createMatcher(createSearchKey(query));
+  return items.filter((item) => matchesQuery(getKey(item)));
+}
+
+/** Exact titles come first, then matches in titles, keywords, categories and the text itself. */
+export function searchDuaIndex(index: DuaIndex, query: string): Dua[] {
+  const queryKey = createSearchKey(query);
+  const matchesQuery = createMatcher(queryKey);
   return index
     .map(({ dua, titles, keys }, libraryIndex) => ({
       dua,
       libraryIndex,
-      isExact: titles.some((title) => title.joined === joined),
+      isExact: titles.some((title) => title.joined === queryKey.joined),
       rank: keys.findIndex(matchesQuery),
     }))
     .filter(({ rank }) => rank !== -1)

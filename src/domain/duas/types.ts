@@ -50,7 +50,7 @@ export interface Dua {
   firstVerse?: VerseKey;
   /** When the dua is said, and whether its count or wording rests on custom. */
   note?: LocalizedText;
-  /** The narration that `note` cites. */
+  /** The narration that supports `note`. */
   noteSource?: NarrationSource;
   /** A section heading within the primary category, such as a prophet's name. */
   group?: LocalizedText;
@@ -70,6 +70,6 @@ export interface DuaCategory {
   items: DhikrItem[];
   /** What the selection, order and counts rest on, where the items' own sources do not say. */
   note?: LocalizedText;
-  /** The narrations that place an item in this category, or give it its count here. */
-  sources: NarrationSource[];
+  /** The narrations that put the items `dhikrIds` in this category, or give them their count here. */
+  sources: (NarrationSource & { dhikrIds: DhikrItem['dhikrId'][] })[];
 }

@@ -29,3 +29,8 @@ export function getChapterRange(pageNumber: number): { from: number; to: number 
   if (pageNumber === JAWSHAN_PAGE_COUNT) return null;
   return { from: getFirstChapter(pageNumber), to: pageNumber * CHAPTERS_PER_PAGE };
 }
+
+/** `pageNumber` must not be the closing prayer's page. */
+export function listPageChapters(pageNumber: number): number[] {
+  return Array.from({ length: CHAPTERS_PER_PAGE }, (_, index) => getFirstChapter(pageNumber) + index);
+}
