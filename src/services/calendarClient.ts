@@ -16,7 +16,9 @@ export async function fetchCalendar(
   try {
     const params = { from: getMonthStart(today), months: MAX_CALENDAR_MONTHS };
     const { data } = await createHttpClient(apiUrl).get<unknown>(`/calendar/${calendarId}`, { params });
-    return { ok: true, days: calendarResponseSchema.parse(data) };
+    const days = calendarResponseSchema.parse(data);
+    const isRequestedCalendar = days.every(({ regionId }) => regionId === calendarId);
+    return isRequestedCalendar ? { ok: true, days } : { ok: false, failure: 'serverError' };
   } catch (error) {
     return { ok: false, failure: isAxiosError(error) && !error.response ? 'unreachable' : 'serverError' };
   }

@@ -1,7 +1,8 @@
 import type { Coordinates } from '../domain/prayer/types';
 import type { Unsubscribe } from './types';
 
-export type PositionFailure = 'denied' | 'timeout' | 'unavailable';
+export const POSITION_FAILURES = ['denied', 'timeout', 'unavailable'] as const;
+export type PositionFailure = (typeof POSITION_FAILURES)[number];
 export type PositionResult = { ok: true; coordinates: Coordinates } | { ok: false; failure: PositionFailure };
 
 /** `low` means that the compass needs calibrating. */

@@ -1,6 +1,9 @@
+import { resolveCoordinates } from '../../content/regions';
+import { isTimeZoneSupported } from '../../domain/prayer/timeZone';
 import type { Region } from '../../domain/prayer/types';
 import { REGION_RECORD_ID } from '../../domain/regions/regionRecord';
 import type { NamedRegion } from '../../domain/regions/types';
+import type { PositionFailure } from '../../services/location';
 import type { AppThunk } from '../types';
 import { prayerStatusChanged } from './prayerStatus';
 import { regions } from './records';
@@ -28,11 +31,21 @@ export function setListedRegion(listedRegion: NamedRegion): AppThunk {
   };
 }
 
-/** For a region resolved from the device's coordinates, which must stay out of synced records. */
-export function setDeviceRegion(region: NamedRegion): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(prayerStatusChanged({ deviceRegion: inheritCalculation(region, selectRegion(getState())) }));
+/** Sets the region from the device's position, outside the synced records. Resolves to the failure, if any. */
+export function locateDevice(): AppThunk<Promise<PositionFailure | null>> {
+  return async (dispatch, getState, { services }) => {
+    const previous = selectRegion(getState());
+    const position = await services.location.getPosition();
+    // The user picked from the list while waiting, and that choice stands.
+    if (selectRegion(getState()) !== previous) return null;
+    if (!position.ok) return position.failure;
+
+    const { lat, lon } = position.coordinates;
+    const region = resolveCoordinates(lat, lon, services.clock.getTimeZone());
+    if (!isTimeZoneSupported(region.tz)) return 'unavailable';
+    dispatch(prayerStatusChanged({ deviceRegion: inheritCalculation(region, previous) }));
     dispatch(confirmRegion());
+    return null;
   };
 }
 

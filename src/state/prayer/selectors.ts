@@ -6,6 +6,7 @@ import { getPrayerPeriod, type PrayerPeriod } from '../../domain/prayer/timeline
 import { isTimeZoneSupported, toZonedDate } from '../../domain/prayer/timeZone';
 import type { PrayerDay } from '../../domain/prayer/types';
 import { getOfficialCalendarId } from '../../domain/regions/officialCalendar';
+import { toPortableTimeZone } from '../../domain/regions/portableTimeZone';
 import { REGION_RECORD_ID } from '../../domain/regions/regionRecord';
 import type { NamedRegion } from '../../domain/regions/types';
 import type { RootState } from '../types';
@@ -29,6 +30,14 @@ export const selectRegion: (state: RootState) => NamedRegion | null = createSele
   (region) => (region && isTimeZoneSupported(region.tz) ? region : null),
   { devModeChecks: { identityFunctionCheck: 'never' } },
 );
+
+/** True if the device has moved to a time zone that is neither the region's nor one the user confirmed it in. */
+export function selectHasTimeZoneChanged(state: RootState, deviceTimeZone: string): boolean {
+  const region = selectRegion(state);
+  const { confirmedTimeZone } = state.prayerStatus;
+  if (!region || confirmedTimeZone === null) return false;
+  return deviceTimeZone !== confirmedTimeZone && toPortableTimeZone(deviceTimeZone) !== region.tz;
+}
 
 /** The id of the official calendar that the region uses, if it uses one. */
 export function selectCalendarId(state: RootState): string | null {

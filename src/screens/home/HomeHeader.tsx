@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RAMADAN } from '../../domain/hijri/calendar';
+import { Skyline } from '../../ui/Skyline';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { TimesStrip } from '../shared/TimesStrip';
+import { useDayOverview } from '../shared/useDayOverview';
+import { useNow } from '../shared/useNow';
+import { Countdown } from './Countdown';
+import { HeaderOrnament } from './HeaderOrnament';
+import { OccasionBadge } from './OccasionBadge';
+import { RegionBar } from './RegionBar';
+import { useCurrentDates } from './useCurrentDates';
+
+export function HomeHeader() {
+  const { t } = useTranslation('prayer');
+  const navigation = useNavigation();
+  const now = useNow();
+  const overview = useDayOverview(now);
+  const { date, hijriDate, occasion } = useCurrentDates(now);
+  return (
+    <View>
+      <RegionBar date={date} hijriDate={hijriDate} />
+      {occasion && <OccasionBadge occasion={occasion} />}
+      {!overview && <Skyline height={96} />}
+      <View style={styles.focalArea}>
+        <HeaderOrnament isFestive={occasion !== null || hijriDate.month === RAMADAN} />
+        {overview?.next ? (
+          <Countdown {...overview} next={overview.next} now={now} />
+        ) : (
+          <Text
+            aria-label={t('home.greeting')}
+            role="heading"
+            variant="calligraphy"
+            size={38}
+            maxScale={1}
+            direction="rtl"
+            centered
+          >
+            السَّلَامُ عَلَيْكُمْ
+          </Text>
+        )}
+      </View>
+      {overview ? (
+        <Touchable
+          accessibilityHint={t('month.title')}
+          onPress={() => navigation.navigate('MonthTimes')}
+          style={styles.times}
+        >
+          <TimesStrip day={overview.day} currentName={overview.currentName} />
+        </Touchable>
+      ) : (
+        <View style={styles.skylineSpace} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  focalArea: { minHeight: 104, justifyContent: 'center' },
+  times: { marginHorizontal: 12, marginBottom: 16 },
+  skylineSpace: { height: 72 },
+});
