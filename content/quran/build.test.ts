@@ -1,7 +1,7 @@
-import { getVerseMeaning, getVerses, listEditions, listSurahs } from '../../src/content/quran';
+import { getVerse, getVerseMeaning, getVerses, listEditions, listSurahs } from '../../src/content/quran';
 import { formatVerseKey } from '../../src/domain/quran/verseKey';
 import { computeSha256 } from '../files';
-import { FAULTY_ELMALILI_VERSES } from './faults';
+import { FAULTY_ELMALILI_VERSES, TEXT_CORRECTIONS } from './faults';
 
 const verses = listSurahs().flatMap((surah) => getVerses(surah.number));
 const hasElmalili = listEditions().includes('elmalili');
@@ -29,7 +29,21 @@ test.each(['elmalili', 'rowwad'])('no %s meaning is empty or contains markup', (
 
 test.each(['elmalili', 'rowwad'])('no %s meaning contains a known typo', (edition) => {
   const texts = verses.map((verse) => getVerseMeaning(verse, edition).text);
-  expect(texts.filter((text) => /mağrifet|nefsiler|pegyamber|gelmişir|lerlerde/i.test(text))).toEqual([]);
+  expect(texts.filter((text) => TEXT_CORRECTIONS.some(([incorrect]) => text.includes(incorrect)))).toEqual(
+    [],
+  );
+});
+
+test.each([
+  [2, 255, /şefaat/],
+  [2, 286, /hesaba çekme/],
+  [36, 26, /kavm[ıi]m/],
+  [36, 56, /gölge/],
+  [56, 65, /Dileseydik/],
+  [98, 8, /Adn/],
+  [113, 5, /hasidin|hasetçinin/i],
+])('the default meaning of %i:%i matches %s', (surah, ayah, expectedPattern) => {
+  expect(getVerse({ surah, ayah }).meaning).toMatch(expectedPattern);
 });
 
 test('no faulty verse is shown from Elmalılı', () => {
