@@ -11,8 +11,10 @@ import {
   getSurah,
   getVerse,
   getVerses,
+  hasVerse,
   listJuz,
   listSurahs,
+  locateVerse,
 } from './quran';
 
 const listNumbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
@@ -56,6 +58,24 @@ test.each([
   [604, 30, 60],
 ])('page %i is in juz %i and hizb %i', (page, juz, hizb) => {
   expect(getPage(page)).toMatchObject({ juz, hizb });
+});
+
+test('locateVerse agrees with the first and last verse of every page', () => {
+  const boundaryVerses = listNumbers(PAGE_COUNT)
+    .map(getPageVerses)
+    .flatMap((verses) => [verses[0], verses.at(-1)]);
+  expect(boundaryVerses.map(locateVerse)).toEqual(boundaryVerses.map(({ juz, page }) => ({ juz, page })));
+});
+
+test.each([
+  [2, 286, true],
+  [2, 287, false],
+  [2, 0, false],
+  [2, 1.5, false],
+  [115, 1, false],
+  [NaN, 1, false],
+])('hasVerse for %d:%d is %s', (surah, ayah, expected) => {
+  expect(hasVerse({ surah, ayah })).toBe(expected);
 });
 
 test('a range includes both bounds', () => {

@@ -125,6 +125,17 @@ describe('meaning', () => {
 
 describe('Arabic', () => {
   test.each([
+    ['الصلاة', { surah: 2, ayah: 3 }, [4]],
+    ['لا ريب', { surah: 2, ayah: 2 }, [2, 3]],
+  ])('highlights the Uthmani words that match %s', (query, key, expectedWordIndexes) => {
+    const { verse, highlights } = getHitDetails({ ...key, matchedIn: 'arabic' }, query, 'elmalili');
+    const words = verse.arabic.split(' ');
+    expect(highlights.map(({ start, end }) => verse.arabic.slice(start, end))).toEqual(
+      expectedWordIndexes.map((index) => words[index]),
+    );
+  });
+
+  test.each([
     ['الصلاة', '2:3'],
     ['الصلاه', '2:3'],
     ['الزكاة', '2:43'],

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MeaningEdition, Verse } from '../../domain/quran/types';
+import { formatVerseKey } from '../../domain/quran/verseKey';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, useTheme } from '../../ui/theme/context';
@@ -32,7 +33,6 @@ export function VerseBar({ verse, edition }: VerseBarProps) {
   const { createShareableText, copyVerse } = useVerseSharing(verse);
   const [dialog, setDialog] = useState<'share' | 'edition' | null>(null);
   const closeDialog = () => setDialog(null);
-  const { surah, ayah } = verse;
   return (
     <SurfaceContext value="accent">
       <LinearGradient
@@ -43,7 +43,7 @@ export function VerseBar({ verse, edition }: VerseBarProps) {
       >
         <View style={[styles.number, { backgroundColor: palette.onAccent }]}>
           <Text variant="label" size={12} maxScale={1.15} tone="onAction" centered>
-            {formatNumber(ayah)}
+            {formatNumber(verse.ayah)}
           </Text>
         </View>
         <View style={styles.spacer}>
@@ -64,7 +64,7 @@ export function VerseBar({ verse, edition }: VerseBarProps) {
           icon="brain"
           label={t('verse.memorise')}
           onPress={() =>
-            navigation.navigate('MemorisationAdd', { source: 'ashir', ref: `${surah}:${ayah}-${ayah}` })
+            navigation.navigate('MemorisationAdd', { source: 'ashir', ref: formatVerseKey(verse) })
           }
         />
         <VerseButton icon="content-copy" label={t('verse.copy')} onPress={() => void copyVerse()} />

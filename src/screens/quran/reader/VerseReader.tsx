@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { getDhikr } from '../../../content/dhikr';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';
 import { selectLayers } from '../../../state/settings';
@@ -9,6 +9,7 @@ import { StackScreen } from '../../../ui/StackScreen';
 import { showToast } from '../../../ui/toast';
 import { ReadingToolbar } from '../../shared/ReadingToolbar';
 import { useKeepAwake } from '../../shared/useKeepAwake';
+import { useOpenCounter } from '../../shared/useOpenCounter';
 import { HeaderAction } from '../HeaderAction';
 import { SurahCardDialog } from '../SurahCardDialog';
 import { useMeaningEdition } from '../useMeaningEdition';
@@ -26,7 +27,7 @@ export function VerseReader({ request }: { request: ReaderRequest }) {
   const { t } = useTranslation('quran');
   const { joinDetails } = useFormat();
   const { getSurahName, formatVerse } = useQuranLabels();
-  const navigation = useNavigation();
+  const openCounter = useOpenCounter();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const layers = useAppSelector(selectLayers);
   const scale = useAppSelector((state) => state.settings.fontScale);
@@ -60,7 +61,7 @@ export function VerseReader({ request }: { request: ReaderRequest }) {
             icon="beads"
             label={t('reader.count')}
             aria-label={t('reader.countSurah')}
-            onPress={() => navigation.navigate('Counter', { refType: 'surah', refId: String(verse.surah) })}
+            onPress={() => openCounter(getDhikr(`surah:${verse.surah}`))}
           />
           <HeaderAction
             icon="dots-horizontal"
