@@ -1,9 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { canAddRecord, type LimitedRecordKind } from '../../domain/entitlement';
-import { useServices } from '../../services/context';
-import { useAppStore } from '../../state/hooks';
-import { selectEntitlement } from '../../state/subscription/entitlement';
+import type { LimitedRecordKind } from '../../domain/entitlement';
+import { useAppDispatch } from '../../state/hooks';
+import { checkRecordCapacity } from '../../state/subscription/recordLimit';
 import type { RootState } from '../../state/types';
 
 /**
@@ -13,14 +12,13 @@ import type { RootState } from '../../state/types';
  */
 export function useRecordLimit(kind: LimitedRecordKind, selectRecordCount: (state: RootState) => number) {
   const navigation = useNavigation();
-  const store = useAppStore();
-  const { clock } = useServices();
+  const dispatch = useAppDispatch();
   const blockedAddition = useRef<(() => void) | null>(null);
 
-  const hasCapacity = useCallback(() => {
-    const state = store.getState();
-    return canAddRecord(kind, selectRecordCount(state), selectEntitlement(state), clock.now());
-  }, [store, kind, selectRecordCount, clock]);
+  const hasCapacity = useCallback(
+    () => dispatch(checkRecordCapacity(kind, selectRecordCount)),
+    [dispatch, kind, selectRecordCount],
+  );
 
   useFocusEffect(
     useCallback(() => {

@@ -1,0 +1,5 @@
+import type { MemoRecord } from '../memorisation/record';
+
+export function countYearReviews(records: readonly MemoRecord[], year: number): number {
+  return records.reduce((total, { reviewCounts }) => total + (reviewCounts[year] ?? 0), 0);
+}
