@@ -52,3 +52,8 @@ export function getNextSchedule(schedule: Schedule, grade: Grade, today: IsoDate
     goodStreak: completesLevel ? 0 : goodStreak,
   };
 }
+
+/** The progress from a new record to the last level, from 0 to 1. */
+export function getLevelProgress({ level, goodStreak }: Schedule): number {
+  return Math.min(1, (level + goodStreak / GOOD_GRADES_PER_LEVEL) / MAX_LEVEL);
+}

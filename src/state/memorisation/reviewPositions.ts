@@ -1,10 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { countReviews, type MemoRecord } from '../../domain/memorisation/record';
 
-interface ReviewPosition {
-  pageIndex: number;
-  /** The record's review count when the position was saved. A grade from any device invalidates it. */
+/** Identifies one pass through a record's pages. A grade from any device changes `reviewCount`. */
+export interface ReviewKey {
+  id: string;
   reviewCount: number;
+  isPractice: boolean;
+}
+
+interface ReviewPosition extends ReviewKey {
+  pageIndex: number;
 }
 
 /** Not part of the synced record, where a page turn would overwrite another device's grade. */
@@ -18,9 +22,8 @@ const slice = createSlice({
   name: 'reviewPositions',
   initialState,
   reducers: {
-    reviewPageChanged(state, { payload }: PayloadAction<{ record: MemoRecord; pageIndex: number }>) {
-      const { record, pageIndex } = payload;
-      state.byId[record.id] = { pageIndex, reviewCount: countReviews(record) };
+    reviewPageChanged(state, { payload }: PayloadAction<ReviewPosition>) {
+      state.byId[payload.id] = payload;
     },
   },
 });
@@ -30,8 +33,8 @@ export const { reviewPageChanged } = slice.actions;
 
 export function selectReviewPageIndex(
   { reviewPositions }: { reviewPositions: ReviewPositionsState },
-  record: MemoRecord,
+  { id, reviewCount, isPractice }: ReviewKey,
 ): number {
-  const position = reviewPositions.byId[record.id];
-  return position?.reviewCount === countReviews(record) ? position.pageIndex : 0;
+  const position = reviewPositions.byId[id];
+  return position?.reviewCount === reviewCount && position.isPractice === isPractice ? position.pageIndex : 0;
 }

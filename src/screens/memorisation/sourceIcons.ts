@@ -1,0 +1,10 @@
+import type { MemoSource } from '../../domain/memorisation/record';
+import type { IconName } from '../../ui/Icon';
+
+export const SOURCE_ICONS: Record<MemoSource, IconName> = {
+  surah: 'book-open-page-variant',
+  juz: 'bookshelf',
+  ashir: 'star-four-points',
+  dua: 'open-hands',
+  custom: 'feather',
+};
