@@ -12,7 +12,8 @@ import { secureStorage } from './src/services/native/secureStorage';
 import { sharing } from './src/services/native/sharing';
 import { clock, device, lifecycle } from './src/services/native/system';
 import { volumeKeys } from './src/services/native/volumeKeys';
-import { widgets } from './src/services/native/widgets';
+import { createWidgets } from './src/services/native/widgets';
+import { getWidgetColors } from './src/ui/theme/widgetColors';
 
 start({
   ...notificationServices,
@@ -25,6 +26,6 @@ start({
   volumeKeys,
   sharing,
   location,
-  widgets,
+  widgets: createWidgets(getWidgetColors),
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 });

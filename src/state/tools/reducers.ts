@@ -1,3 +1,4 @@
+import { widgetStatusReducer } from '../widgets/widgetStatus';
 import { qada } from './qada';
 
-export const toolsReducers = { qada: qada.reducer };
+export const toolsReducers = { qada: qada.reducer, widgetStatus: widgetStatusReducer };

@@ -1,4 +1,15 @@
-import type { AppStore } from '../types';
 import type { Services } from '../../services/types';
+import { observeState } from '../observeState';
+import { selectTimesSource } from '../prayer/selectors';
+import type { AppStore } from '../types';
+import { publishWidgets } from './publishWidgets';
 
-export function startWidgetListeners(_store: AppStore, _services: Services): void {}
+/** Publishes at launch, in the foreground, and after a change of settings or times. */
+export function startWidgetListeners(store: AppStore, { lifecycle }: Services): void {
+  const publish = () => void store.dispatch(publishWidgets());
+  publish();
+  observeState(store, (state) => [state.settings, selectTimesSource(state)], publish);
+  lifecycle.subscribe((isForeground) => {
+    if (isForeground) publish();
+  });
+}

@@ -1,3 +1,0 @@
-import type { Widgets } from '../widgets';
-
-export const widgets: Widgets = {};
