@@ -1,5 +1,5 @@
 import { listDates, MS_PER_DAY, toUtcDate, type IsoDate } from '../dates';
-import { findMonthIndex, getStartEpochDay } from './monthStarts';
+import { findMonthIndex, getStartEpochDay, isStartInTable } from './monthStarts';
 
 export const RAMADAN = 9;
 
@@ -34,6 +34,11 @@ export function toCivilDate(hijri: HijriDate): IsoDate {
 
 export function addHijriMonths(month: HijriMonth, monthCount: number): HijriMonth {
   return toHijriMonth(toMonthIndex(month) + monthCount);
+}
+
+/** True outside Diyanet's table, where a month's start is computed from the new moon. */
+export function isMonthEstimated(month: HijriMonth): boolean {
+  return !isStartInTable(toMonthIndex(month));
 }
 
 /** The 29 or 30 civil dates of `month`. */

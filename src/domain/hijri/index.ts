@@ -1,3 +1,4 @@
 export * from './calendar';
 export * from './current';
+export * from './monthGrid';
 export * from './religiousDays';

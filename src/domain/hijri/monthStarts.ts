@@ -54,11 +54,14 @@ export function estimateStartEpochDay(monthIndex: number): number {
   return conjunctionDay + (conjunctionHour < CONJUNCTION_CUTOFF_UTC_HOUR ? 1 : 2);
 }
 
-export function getStartEpochDay(monthIndex: number): number {
+export function isStartInTable(monthIndex: number): boolean {
   const elapsedMonthCount = monthIndex - TABLE_START_MONTH_INDEX;
-  if (elapsedMonthCount < 0 || elapsedMonthCount > MONTH_LENGTH_FLAGS.length) {
-    return estimateStartEpochDay(monthIndex);
-  }
+  return elapsedMonthCount >= 0 && elapsedMonthCount <= MONTH_LENGTH_FLAGS.length;
+}
+
+export function getStartEpochDay(monthIndex: number): number {
+  if (!isStartInTable(monthIndex)) return estimateStartEpochDay(monthIndex);
+  const elapsedMonthCount = monthIndex - TABLE_START_MONTH_INDEX;
   const longMonthCount = MONTH_LENGTH_FLAGS.slice(0, elapsedMonthCount).replace(/0/g, '').length;
   return TABLE_START_EPOCH_DAY + 29 * elapsedMonthCount + longMonthCount;
 }

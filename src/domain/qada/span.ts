@@ -1,5 +1,5 @@
 import { countDaysBetween, type IsoDate, isIsoDate } from '../dates';
-import { parseInteger } from '../text/parseInteger';
+import { type IntegerError, parseInteger } from '../text/parseInteger';
 
 export const MIN_SPAN_YEAR = 1920;
 /** Days a month on which prayer is not owed. Fifteen is the longest menstruation in any school. */
@@ -12,18 +12,27 @@ export type DatePart = (typeof DATE_PARTS)[number];
 /** A date as typed into three fields. */
 export type DateInput = Record<DatePart, string>;
 
-export type DateError = 'incomplete' | 'nonexistent' | 'tooEarly' | 'future' | 'beforeStart';
+export type DateError = 'incomplete' | 'notNumber' | 'nonexistent' | 'tooEarly' | 'future' | 'beforeStart';
 type DateResult = { ok: true; date: IsoDate } | { ok: false; error: DateError };
 
 type SpanResult =
   { ok: true; dayCount: number } | { ok: false; startError: DateError | null; endError: DateError | null };
 
+const DATE_ERRORS: Record<IntegerError, DateError> = {
+  empty: 'incomplete',
+  notNumber: 'notNumber',
+  notInteger: 'notNumber',
+  belowMinimum: 'nonexistent',
+  aboveMaximum: 'nonexistent',
+};
+
 function parsePastDate(input: DateInput, today: IsoDate): DateResult {
-  if (DATE_PARTS.some((part) => input[part].trim() === '')) return { ok: false, error: 'incomplete' };
   const day = parseInteger(input.day, { min: 1, max: 31 });
   const month = parseInteger(input.month, { min: 1, max: 12 });
   const year = parseInteger(input.year, { min: 0, max: 9999 });
-  if (!day.ok || !month.ok || !year.ok) return { ok: false, error: 'nonexistent' };
+  if (!day.ok) return { ok: false, error: DATE_ERRORS[day.error] };
+  if (!month.ok) return { ok: false, error: DATE_ERRORS[month.error] };
+  if (!year.ok) return { ok: false, error: DATE_ERRORS[year.error] };
   if (year.value < MIN_SPAN_YEAR) return { ok: false, error: 'tooEarly' };
 
   const date = [year, month, day].map(({ value }) => String(value).padStart(2, '0')).join('-');

@@ -24,12 +24,13 @@ function clampCount(count: number): number {
   return clamp(count, QADA_COUNT_RANGE.min, QADA_COUNT_RANGE.max);
 }
 
-export function addOwed({ owed, completed }: QadaTally, count: number): QadaTally {
-  return { owed: clampCount(owed + count), completed };
+/** Either difference may be negative. */
+export function addToTally(tally: QadaTally, { owed = 0, completed = 0 }: Partial<QadaTally>): QadaTally {
+  return { owed: clampCount(tally.owed + owed), completed: clampCount(tally.completed + completed) };
 }
 
-export function completeOne({ owed, completed }: QadaTally): QadaTally {
-  return owed === 0 ? { owed, completed } : { owed: owed - 1, completed: clampCount(completed + 1) };
+export function completeOne(tally: QadaTally): QadaTally {
+  return tally.owed === 0 ? tally : addToTally(tally, { owed: -1, completed: 1 });
 }
 
 export function sumTallies(tallies: readonly QadaTally[]): QadaTally {

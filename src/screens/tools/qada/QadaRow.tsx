@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  addToTally,
+  completeOne,
+  getCompletedFraction,
+  QADA_COUNT_RANGE,
+  type QadaPrayer,
+  type QadaTally,
+} from '../../../domain/qada/tally';
+import { useAppSelector } from '../../../state/hooks';
+import { selectQadaTally } from '../../../state/tools/qada';
+import { Button } from '../../../ui/Button';
+import { Icon, type IconName } from '../../../ui/Icon';
+import { ProgressRing } from '../../../ui/Progress';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme/context';
+import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { useQadaPrayerName } from './useQadaPrayerName';
+
+const PRAYER_ICONS: Record<QadaPrayer, IconName> = {
+  imsak: 'weather-sunset-up',
+  dhuhr: 'white-balance-sunny',
+  asr: 'sun-angle',
+  maghrib: 'weather-sunset-down',
+  isha: 'weather-night',
+  witr: 'star-crescent',
+};
+
+interface QadaRowProps {
+  prayer: QadaPrayer;
+  onUpdate(update: (tally: QadaTally) => QadaTally): void;
+  onEdit(): void;
+}
+
+export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
+  const { t } = useTranslation('tools');
+  const colors = useColors();
+  const name = useQadaPrayerName()(prayer);
+  const tally = useAppSelector((state) => selectQadaTally(state, prayer));
+  const formatOwed = ({ owed }: QadaTally) => (owed === 0 ? t('qada.noneOwed') : t('qada.owed', { owed }));
+
+  function updateAndAnnounce(update: (tally: QadaTally) => QadaTally): void {
+    onUpdate(update);
+    AccessibilityInfo.announceForAccessibility(formatOwed(update(tally)));
+  }
+
+  return (
+    <View testID={`qada-${prayer}`} style={styles.row}>
+      <Touchable accessibilityHint={t('qada.editHint')} onPress={onEdit} style={styles.summary}>
+        <ProgressRing fraction={getCompletedFraction(tally)} size={44}>
+          <Icon name={PRAYER_ICONS[prayer]} size={20} color={colors.action} />
+        </ProgressRing>
+        <View>
+          <Text variant="heading" maxScale={1.5}>
+            {name}
+          </Text>
+          <View style={styles.count}>
+            <Text variant="caption" size={13} tone="soft" maxScale={1.5}>
+              {formatOwed(tally)}
+            </Text>
+            <Icon name="pencil-outline" size={14} color={colors.soft} />
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.controls}>
+        <Button
+          iconOnly
+          icon="plus"
+          variant="secondary"
+          label={t('qada.addLabel', { prayer: name })}
+          disabled={tally.owed >= QADA_COUNT_RANGE.max}
+          onPress={() => updateAndAnnounce((current) => addToTally(current, { owed: 1 }))}
+        />
+        <Button
+          label={t('qada.complete')}
+          aria-label={t('qada.completeLabel', { prayer: name })}
+          disabled={tally.owed === 0}
+          onPress={() => updateAndAnnounce(completeOne)}
+          style={styles.complete}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, paddingVertical: 12 },
+  summary: { flexGrow: 1, minWidth: 168, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  complete: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16 },
+});
