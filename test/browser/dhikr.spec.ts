@@ -1,5 +1,5 @@
 import { createCounterSlices } from '../support/dhikrSeed';
-import { createTally } from '../support/seedData';
+import { createSessionHistory, createTally } from '../support/seedData';
 import { expect, test } from './support/counter';
 
 const TODAY = '2027-01-07';
@@ -119,6 +119,14 @@ test.describe('the report', () => {
     await counter.pressButton('Geri');
     await expect(getFigures(page)).toHaveText(['0', '100', '1.150']);
   });
+});
+
+test('scrolling the history reaches its first day', async ({ app, page }) => {
+  await app.launch('/history', { now: NOW, tallies: createSessionHistory(100, 100, TODAY) });
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    expect(await page.getByText('29 Eylül 2026 Salı').isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
 });
 
 for (const path of ['/dhikr?section=report', '/history']) {

@@ -78,3 +78,12 @@ test('each day has the count that the report gives it', () => {
     }),
   );
 });
+
+test('a limited history is the start of the full history', () => {
+  fc.assert(
+    fc.property(talliesArbitrary, fc.integer({ min: 1, max: 25 }), (tallies, maxDayCount) => {
+      const limitedDays = listHistoryDays(tallies, [], maxDayCount).slice(0, maxDayCount);
+      expect(limitedDays).toEqual(listHistoryDays(tallies, []).slice(0, maxDayCount));
+    }),
+  );
+});

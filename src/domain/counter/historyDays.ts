@@ -68,19 +68,35 @@ function listEntries(tallies: readonly Tally[], currentRuns: readonly Run[]): Hi
   return entries;
 }
 
-/** Each day with a count or an entry, the latest first. An unfinished run in `currentRuns` is no entry yet. */
-export function listHistoryDays(tallies: readonly Tally[], currentRuns: readonly Run[]): HistoryDay[] {
+/**
+ * The days with a count or an entry, the latest first. An unfinished run in `currentRuns` is no entry yet.
+ * Only the latest `maxDayCount` days with a count are built, so the cost barely grows with the history.
+ */
+export function listHistoryDays(
+  tallies: readonly Tally[],
+  currentRuns: readonly Run[],
+  maxDayCount = Infinity,
+): HistoryDay[] {
   const countsByDate = sumByDate(tallies);
-  const entriesByDate = groupBy(listEntries(tallies, currentRuns), (entry) => entry.lastDate);
-  const dates = [...new Set([...countsByDate.keys(), ...entriesByDate.keys()])].sort().reverse();
-  return dates.map((date) => {
-    const count = countsByDate.get(date) ?? 0;
-    const entries: HistoryEntry[] = entriesByDate.get(date) ?? [];
-    return {
-      date,
-      count,
-      ongoingCount: entries.reduce((remainder, entry) => remainder - entry.lastDateCount, count),
-      entries: entries.sort((a, b) => b.sortTimestamp - a.sortTimestamp),
-    };
-  });
+  const firstDate = [...countsByDate.keys()].sort().slice(-maxDayCount)[0] ?? '';
+  // A run that ends on a listed day can have tallies on earlier days.
+  const runKeys = new Set(tallies.filter(({ date }) => date >= firstDate).map(({ runKey }) => runKey));
+  const runTallies = tallies.filter(({ runKey }) => runKeys.has(runKey));
+  const entriesByDate = groupBy(listEntries(runTallies, currentRuns), (entry) => entry.lastDate);
+  const dates = new Set(
+    [...countsByDate.keys(), ...entriesByDate.keys()].filter((date) => date >= firstDate),
+  );
+  return [...dates]
+    .sort()
+    .reverse()
+    .map((date) => {
+      const count = countsByDate.get(date) ?? 0;
+      const entries: HistoryEntry[] = entriesByDate.get(date) ?? [];
+      return {
+        date,
+        count,
+        ongoingCount: entries.reduce((remainder, entry) => remainder - entry.lastDateCount, count),
+        entries: entries.sort((a, b) => b.sortTimestamp - a.sortTimestamp),
+      };
+    });
 }

@@ -9,7 +9,7 @@ export const dhikr = {
   commonDhikrs: 'Sık okunan zikirler',
   picker: {
     title: 'Zikir seçin',
-    search: 'Arayın ya da bir ad yazın',
+    search: 'Ara ya da ad yaz',
     group: 'Tür',
     groups: { common: 'Zikir', duas: 'Dua', surahs: 'Sûre', names: 'Esmâ' },
     useName: 'Bu adla kendi zikrinizi ekleyin',

@@ -17,7 +17,6 @@ export const settings = {
     prayerTools: 'Namaz ve takvim',
     app: 'Uygulama',
     plus: {
-      title: 'Vird Plus',
       offer: 'Sınırsız hedef, hatırlatıcı ve ezber. Reklamsız.',
       active: 'Aboneliğiniz etkin. Allah razı olsun.',
     },

@@ -1,24 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { listCommonDhikrs } from '../../content/duas';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { RoutinesSection } from '../reminders/RoutinesSection';
 import { ListAd } from '../shared/ListAd';
 import { ResumeCard } from '../shared/ResumeCard';
-import { CommonDhikrCard } from './CommonDhikrCard';
+import { CommonDhikrGrid } from './CommonDhikrGrid';
 import { FreeCounterCard } from './FreeCounterCard';
 import { GoalList } from './GoalList';
 
 export function CountersSection() {
   const { t } = useTranslation('dhikr');
   return (
-    <ScrollContent testID="counters-section">
+    <ScrollContent>
       <ResumeCard />
       <FreeCounterCard />
       <GoalList />
+      <RoutinesSection />
       <SectionHeader title={t('commonDhikrs')} />
-      {listCommonDhikrs().map((dua) => (
-        <CommonDhikrCard key={dua.id} dua={dua} />
-      ))}
+      <CommonDhikrGrid />
       <ListAd />
     </ScrollContent>
   );

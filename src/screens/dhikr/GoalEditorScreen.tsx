@@ -31,7 +31,7 @@ function NewGoal() {
   const [dhikr, setDhikr] = useState<Dhikr | null>(null);
   if (dhikr) return <GoalForm dhikr={dhikr} onChangeDhikr={() => setDhikr(null)} />;
   return (
-    <StackScreen title={t('goals.add')} subtitle={t('picker.title')} surface="deep">
+    <StackScreen title={t('picker.title')} surface="deep">
       <DhikrSearchList onSelect={setDhikr} />
     </StackScreen>
   );

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type HistoryDay, type HistoryEntry, listHistoryDays } from '../../domain/counter/historyDays';
@@ -15,6 +15,8 @@ import { ListAd } from '../shared/ListAd';
 import { useToday } from '../shared/useNow';
 import { DayHeader, EntryRow, OngoingRow } from './HistoryRows';
 import { StartCountingButton } from './StartCountingButton';
+
+const DAYS_PER_PAGE = 30;
 
 type HistoryRow =
   { type: 'header' | 'ongoing'; day: HistoryDay } | { type: 'entry'; day: HistoryDay; entry: HistoryEntry };
@@ -46,10 +48,12 @@ function HistoryList() {
   const today = useToday();
   const tallies = useAppSelector(selectAllTallies);
   const currentRuns = useAppSelector(selectCurrentRuns);
-  const rows = useMemo(
-    () => listHistoryDays(tallies, currentRuns).flatMap(listDayRows),
-    [tallies, currentRuns],
+  const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
+  const days = useMemo(
+    () => listHistoryDays(tallies, currentRuns, dayCount),
+    [tallies, currentRuns, dayCount],
   );
+  const rows = useMemo(() => days.flatMap(listDayRows), [days]);
   const isCardRow = (index: number) => index < rows.length && rows[index]?.type !== 'header';
   return (
     <FlashList
@@ -57,6 +61,7 @@ function HistoryList() {
       data={rows}
       keyExtractor={getRowKey}
       getItemType={({ type }) => type}
+      onEndReached={() => setDayCount(days.length + DAYS_PER_PAGE)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListEmptyComponent={

@@ -10,7 +10,7 @@ import { useIsSubscriber } from '../shared/useIsSubscriber';
 
 /** Offers the subscription. For a subscriber it leads to the account screen, which shows its status. */
 export function PlusCard() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'subscription']);
   const { palette } = useTheme();
   const navigation = useNavigation();
   const isSubscriber = useIsSubscriber();
@@ -22,7 +22,7 @@ export function PlusCard() {
             <Icon name={isSubscriber ? 'check' : 'infinity'} color={palette.bead} />
           </Star>
         }
-        title={t('more.plus.title')}
+        title={t('subscription:name')}
         subtitle={t(isSubscriber ? 'more.plus.active' : 'more.plus.offer')}
         onPress={() => navigation.navigate(isSubscriber ? 'Account' : 'Paywall')}
       />

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/context';
 import { RADIUS } from '../../ui/theme/tokens';
 
-const PREVIEW_VERSE = { surah: 1, ayah: 2 };
+const PREVIEW_VERSE = { surah: 94, ayah: 6 };
 
 /** A verse as the reader draws it. `isHeightLocked` keeps the controls below it still while one is dragged. */
 export function VersePreview({ isHeightLocked }: { isHeightLocked: boolean }) {

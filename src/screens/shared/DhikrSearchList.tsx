@@ -72,10 +72,10 @@ export function DhikrSearchList({ onSelect }: { onSelect(dhikr: Dhikr): void }) 
           const hasOwnCount = refType !== 'free' && item.defaultTarget > 1;
           return (
             <Row
-              icon={REF_TYPE_ICONS[refType]}
+              icon={!isSearching && group === 'common' ? 'beads' : REF_TYPE_ICONS[refType]}
               title={item.title[language]}
               subtitle={joinDetails(
-                t(`refTypes.${refType}`),
+                (isSearching || refType === 'free') && t(`refTypes.${refType}`),
                 hasOwnCount && t('times', { count: item.defaultTarget }),
               )}
               onPress={() => onSelect(item)}
