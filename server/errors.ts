@@ -13,6 +13,11 @@ export class HttpError extends Error {
   }
 }
 
+/** Identifies a library's error, as in `ETIMEDOUT`, for logs that must not contain its message. */
+export function getErrorCode(error: unknown): string {
+  return (error as NodeJS.ErrnoException | undefined)?.code ?? 'no error code';
+}
+
 export function registerErrorHandlers(app: FastifyInstance): void {
   function toHttpError(error: FastifyError | HttpError): HttpError {
     if (error instanceof HttpError) return error;

@@ -1,5 +1,6 @@
 import { createDiyanetSource } from './calendar/diyanet/source';
 import { closeOnSignal, exitWithError } from './lifecycle';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { readProductionSettings } from './settings';
 import { startServer } from './startServer';
 
@@ -7,7 +8,8 @@ async function main(): Promise<void> {
   const settings = readProductionSettings(process.env);
   const clock = { now: Date.now };
   const calendarSource = createDiyanetSource(settings.diyanet, clock);
-  closeOnSignal(await startServer(settings.server, { clock, calendarSource }));
+  const mailer = createSmtpMailer(settings.mail);
+  closeOnSignal(await startServer(settings.server, { clock, calendarSource, mailer }));
 }
 
 main().catch(exitWithError);

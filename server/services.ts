@@ -1,4 +1,5 @@
 import type { IsoDate } from '../src/domain/dates';
+import type { Entitlement } from '../src/domain/entitlement';
 import type { PrayerDay } from '../src/domain/prayer/types';
 
 export interface Clock {
@@ -12,8 +13,32 @@ export interface CalendarSource {
   fetchCalendar(regionId: string, today: IsoDate): Promise<unknown[]>;
 }
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export interface VerifiedPurchase {
+  /** Unique over all stores, and the same for every receipt and renewal of one subscription. */
+  purchaseId: string;
+  entitlement: Entitlement;
+}
+
+export interface PurchaseVerifier {
+  /** The purchase's current state, or null for an invalid receipt. Rejects if the store is unreachable. */
+  verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
+}
+
 /** The dependencies that an entry point passes to `startServer`. */
 export interface ServerServices {
   clock: Clock;
   calendarSource: CalendarSource;
+  mailer: Mailer;
+  /** Without it, the server grants no entitlement. */
+  purchaseVerifier?: PurchaseVerifier;
 }

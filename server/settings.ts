@@ -18,6 +18,11 @@ export interface DiyanetSettings {
   password: string;
 }
 
+export interface MailSettings {
+  smtpUrl: string;
+  senderAddress: string;
+}
+
 type Environment = Record<string, string | undefined>;
 
 const requiredTextSchema = z.string({ error: 'is required' }).min(1);
@@ -41,6 +46,8 @@ const productionSchema = serverSchema.extend({
   DIYANET_URL: z.url({ protocol: /^https?$/ }).default('https://awqatsalah.diyanet.gov.tr'),
   DIYANET_EMAIL: requiredTextSchema,
   DIYANET_PASSWORD: requiredTextSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.email('must be an e-mail address'),
 });
 
 /** The error names each invalid variable and omits its value, which may be a secret. */
@@ -69,6 +76,7 @@ export function readServerSettings(environment: Environment): ServerSettings {
 export function readProductionSettings(environment: Environment): {
   server: ServerSettings;
   diyanet: DiyanetSettings;
+  mail: MailSettings;
 } {
   const variables = parseEnvironment(productionSchema, environment);
   return {
@@ -78,5 +86,6 @@ export function readProductionSettings(environment: Environment): {
       email: variables.DIYANET_EMAIL,
       password: variables.DIYANET_PASSWORD,
     },
+    mail: { smtpUrl: variables.SMTP_URL, senderAddress: variables.MAIL_FROM },
   };
 }

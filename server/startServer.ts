@@ -1,17 +1,24 @@
 import cors from '@fastify/cors';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { requireSession } from './auth/authentication';
+import { registerAccountRoutes, registerSignInRoute } from './auth/routes';
+import { SessionRepository } from './auth/sessionRepository';
 import { registerCalendarRoutes } from './calendar/routes';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { registerErrorHandlers } from './errors';
 import { registerHealthRoutes } from './health/routes';
+import { PurchaseRepository } from './purchases/purchaseRepository';
+import { registerPurchaseRoute } from './purchases/routes';
 import { registerRateLimit } from './rateLimit/register';
 import type { ServerServices } from './services';
 import type { ServerSettings } from './settings';
+import { registerSyncRoute } from './sync/routes';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const CORS_OPTIONS = { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['retry-after'], maxAge: 600 };
 
 export interface RunningServer {
   url: string;
@@ -22,6 +29,7 @@ export interface RunningServer {
 export async function startServer(
   settings: ServerSettings,
   services: ServerServices,
+  registerExtraRoutes?: (app: FastifyInstance) => void,
 ): Promise<RunningServer> {
   const app = Fastify({
     logger: { level: settings.logLevel },
@@ -43,11 +51,22 @@ export async function startServer(
 
     app.setValidatorCompiler(validatorCompiler);
     registerErrorHandlers(app);
-    if (settings.corsOrigin) await app.register(cors, { origin: settings.corsOrigin });
+    if (settings.corsOrigin) await app.register(cors, { ...CORS_OPTIONS, origin: settings.corsOrigin });
     await registerRateLimit(app, database, services.clock, settings.rateLimitPerMinute);
 
     registerHealthRoutes(app, database);
     registerCalendarRoutes(app, database, services);
+    registerExtraRoutes?.(app);
+
+    const sessions = new SessionRepository(database, services.clock);
+    const purchases = new PurchaseRepository(database, services.clock);
+    registerSignInRoute(app, database, sessions, services);
+    await app.register(async (scope) => {
+      requireSession(scope, sessions);
+      registerAccountRoutes(scope, database, sessions);
+      registerSyncRoute(scope, database, purchases, services.clock);
+      registerPurchaseRoute(scope, purchases, services.purchaseVerifier);
+    });
 
     const url = await app.listen({ host: settings.host, port: settings.port });
     return { url, close: () => app.close() };

@@ -1,8 +1,7 @@
 import { closeOnSignal, exitWithError } from '../../server/lifecycle';
-import { startServer } from '../../server/startServer';
-import { computedCalendarSource } from './computedCalendarSource';
 import { createDatabaseIfMissing, describeConnectionError } from './postgres';
 import { readDevSettings } from './settings';
+import { startDevServer } from './startDevServer';
 
 async function main(): Promise<void> {
   const settings = readDevSettings();
@@ -13,10 +12,7 @@ async function main(): Promise<void> {
     return;
   }
 
-  const server = await startServer(settings, {
-    clock: { now: Date.now },
-    calendarSource: computedCalendarSource,
-  });
+  const server = await startDevServer(settings);
   closeOnSignal(server);
   console.log(`API listening at ${server.url}`);
 }

@@ -6,8 +6,8 @@ export interface ServerProcess {
   waitForExitCode(): Promise<number | null>;
   /** stdout and stderr so far. */
   getOutput(): string;
-  /** Sends SIGTERM and returns the exit code. */
-  stop(): Promise<number | null>;
+  /** Sends `signal`, SIGTERM by default, and returns the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs a server entry in a child process on a free loopback port. It inherits no environment variables. */
@@ -31,8 +31,8 @@ export function spawnServer(entryPath: string, variables: Record<string, string>
     waitForUrl: () => Promise.race([url, exitCode.then(() => Promise.reject(new Error(output)))]),
     waitForExitCode: () => exitCode,
     getOutput: () => output,
-    stop() {
-      child.kill('SIGTERM');
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
       return exitCode;
     },
   };
