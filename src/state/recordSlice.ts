@@ -1,4 +1,5 @@
 import {
+  createAction,
   createSelector,
   createSlice,
   type PayloadAction,
@@ -12,6 +13,9 @@ export interface RecordTable<T> {
   /** Includes deleted records, which sync needs. */
   byId: Record<string, T>;
 }
+
+/** Empties every synced collection without marking anything as deleted. The full history must be loaded. */
+export const syncedDataCleared = createAction('sync/syncedDataCleared');
 
 /** A slice that holds one collection of synced records. Mount its reducer under `name`. */
 export function createRecordSlice<Name extends string, T extends SyncedRecord>(name: Name) {
@@ -27,6 +31,7 @@ export function createRecordSlice<Name extends string, T extends SyncedRecord>(n
         Object.assign(state.byId, Object.fromEntries(payload.map((record) => [record.id, record])));
       },
     },
+    extraReducers: (builder) => builder.addCase(syncedDataCleared, () => initialState),
   });
 
   const selectTable = (state: State) => state[name].byId;

@@ -1,4 +1,5 @@
 import { accountReducers } from './account/reducers';
+import { syncStatusReducer } from './account/syncStatus';
 import { counterStatusReducer } from './counter/counterStatus';
 import { counters, goals } from './counter/records';
 import { talliesReducer } from './counter/tallies';
@@ -32,4 +33,5 @@ export const reducers = {
   ...persistedReducers,
   tallies: talliesReducer,
   storageStatus: storageStatusReducer,
+  syncStatus: syncStatusReducer,
 };

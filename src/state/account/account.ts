@@ -4,6 +4,8 @@ import { getYearMonth } from '../../domain/dates';
 import { isPending } from '../../domain/sync/pending';
 import { talliesCompacted } from '../counter/tallies';
 
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
+
 interface AccountState {
   /** The account that the local records were last synced with. It is kept after sign-out. */
   owner: Account | null;
@@ -31,7 +33,7 @@ const slice = createSlice({
     signedIn(_state, { payload: owner }: PayloadAction<Account>) {
       return { ...initialState, owner, status: 'signedIn' };
     },
-    signedOut(state, { payload: reason }: PayloadAction<'requested' | 'expired' | 'deleted'>) {
+    signedOut(state, { payload: reason }: PayloadAction<SignOutReason>) {
       state.status = reason === 'expired' ? 'expired' : 'guest';
       if (reason === 'deleted') state.owner = null;
     },

@@ -1,5 +1,6 @@
 import type { Counter } from '../../domain/counter/counter';
 import type { CountableDhikr } from '../../domain/counter/dhikrId';
+import type { Run } from '../../domain/counter/tally';
 import { createShortId } from '../../services/ids';
 import type { AppThunk, Undo } from '../types';
 import { selectCounterRun, selectIsCounterStopped } from './counterSelectors';
@@ -23,6 +24,23 @@ export function saveCounter(dhikr: CountableDhikr, changes: CounterChanges = {})
   };
 }
 
+/** A first tap stores only defaults. `updatedAt` is minimal, so they never overwrite an account's counter. */
+function saveDefaultCounter({ dhikrId, label, target, runKey }: Run): AppThunk {
+  return (dispatch, _getState, { flushStorage }) => {
+    const counter = {
+      id: dhikrId,
+      label,
+      target,
+      runKey,
+      continuedRunKey: null,
+      updatedAt: 1,
+      deleted: false,
+    };
+    dispatch(counters.recordsReplaced([counter]));
+    void flushStorage();
+  };
+}
+
 function combineUndos(...undos: Undo[]): Undo {
   return (dispatch) => undos.forEach((undo) => dispatch(undo));
 }
@@ -39,7 +57,9 @@ export function incrementCounter(dhikr: CountableDhikr): AppThunk<CountResult | 
     // A continued run that was undone to below its target stops there again.
     const isBackBelowTarget =
       counter?.continuedRunKey === run.runKey && selectRunProgress(state, run).count < run.target;
-    if (!counter || isBackBelowTarget) dispatch(saveCounter(dhikr, { continuedRunKey: null }));
+    const hasOnlyDefaults = run.label === '' && !counters.selectTable(state)[run.dhikrId];
+    if (hasOnlyDefaults) dispatch(saveDefaultCounter(run));
+    else if (!counter || isBackBelowTarget) dispatch(saveCounter(dhikr, { continuedRunKey: null }));
     return dispatch(incrementRun(run));
   };
 }

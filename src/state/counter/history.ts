@@ -18,8 +18,12 @@ export function loadFullHistory(): AppThunk<Promise<void>> {
 /** Stores `tallies` as they are, in bulk. */
 export function replaceTallies(tallies: readonly Tally[]): AppThunk {
   return (dispatch, getState) => {
-    if (!selectIsHistoryLoaded(getState()))
-      throw new Error('replaceTallies requires loadFullHistory to have resolved');
+    const state = getState();
+    const unloadedTally = [...state.tallies.journal, ...tallies].find(
+      ({ date }) => !selectIsHistoryLoaded(state, date),
+    );
+    if (unloadedTally)
+      throw new Error(`replaceTallies requires loadFullHistory for date=${unloadedTally.date}`);
     dispatch(talliesCompacted(tallies));
   };
 }
@@ -40,12 +44,16 @@ export function compactJournal(): AppThunk {
 
 /** Takes a run out of the history and the report. Requires the full history. */
 export function deleteRun(run: Pick<Run, 'dhikrId' | 'runKey'>): AppThunk<Undo> {
-  return (dispatch, getState, { services }) => {
+  return (dispatch, getState, { services, deviceId }) => {
+    // Another device's tally advances by only 1 ms, so that taps which that device has not uploaded still win.
+    const getEditTime = (tally: Tally) =>
+      tally.deviceId === deviceId ? services.clock.now() : tally.updatedAt;
+
     function markTallies(deleted: boolean, isIncluded: (tally: Tally) => boolean): Tally[] {
       const tallies = selectRunTallies(getState(), run).filter(
         (tally) => tally.deleted !== deleted && isIncluded(tally),
       );
-      dispatch(replaceTallies(tallies.map((tally) => updateTally(tally, { deleted }, services.clock.now()))));
+      dispatch(replaceTallies(tallies.map((tally) => updateTally(tally, { deleted }, getEditTime(tally)))));
       return tallies;
     }
     const deletedTallies = markTallies(true, () => true);

@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/collections';
 import type { Tally } from '../../domain/counter/tally';
 import { getYearMonth } from '../../domain/dates';
 import { replaceRecords } from '../../domain/records';
+import { syncedDataCleared } from '../recordSlice';
 
 /** By YYYY-MM of the tally's date. Each month is one stored value. */
 export type TallyMonths = Record<string, readonly Tally[]>;
@@ -37,6 +38,10 @@ export function talliesReducer(state = initialState, action: UnknownAction): Tal
   }
   if (olderMonthsLoaded.match(action)) {
     return { ...state, months: { ...action.payload, ...state.months }, firstLoadedMonth: null };
+  }
+  if (syncedDataCleared.match(action)) {
+    const months = Object.fromEntries(Object.keys(state.months).map((month) => [month, []]));
+    return { ...state, months, journal: [] };
   }
   return state;
 }
