@@ -1,5 +1,10 @@
 import type { RouteDefinitions } from '../routeTypes';
+import { AccountScreen } from './AccountScreen';
+import { SignInScreen } from './SignInScreen';
 
-export type AccountRouteParams = { Account: undefined };
+export type AccountRouteParams = { Account: undefined; SignIn: undefined };
 
-export const accountRoutes: Partial<RouteDefinitions<AccountRouteParams>> = {};
+export const accountRoutes: RouteDefinitions<AccountRouteParams> = {
+  Account: { getComponent: () => AccountScreen, link: 'account' },
+  SignIn: { getComponent: () => SignInScreen, link: 'sign-in' },
+};
