@@ -61,7 +61,7 @@ export function ArabicText({
           fontSize,
           lineHeight: fontSize * 2.5,
           paddingBottom: fontSize * 0.3,
-          paddingHorizontal: fontSize * 0.15,
+          paddingHorizontal: fontSize * 0.25,
         },
         centered && { textAlign: 'center' },
         style,

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { getSequenceSteps } from '../../content/duas';
 import { createPrayerSequence, estimatePrayerPeriod } from '../../domain/counter/prayerSequence';
 import { isIsoDate } from '../../domain/dates';
-import type { SequenceId } from '../../domain/duas/types';
+import { SEQUENCE_IDS, type SequenceId } from '../../domain/duas/types';
 import type { PrayerPeriod } from '../../domain/prayer/timeline';
 import { PRAYER_NAMES } from '../../domain/prayer/types';
 import { useServices } from '../../services/context';
@@ -14,8 +14,6 @@ import type { ScreenProps } from '../routes';
 import { parseLinkId } from '../routeTypes';
 import { NotFoundScreen } from '../shared/NotFoundScreen';
 import { SequenceCounter } from './SequenceCounter';
-
-const SEQUENCE_IDS: readonly SequenceId[] = ['tesbihat', 'morning', 'evening'];
 
 /** The time at which the screen was last opened. A new prayer time therefore never interrupts counting. */
 function useOpenedAt(): number {
