@@ -24,10 +24,6 @@ function renderVerse({ item }: { item: Verse }) {
   return <VerseItem verse={item} />;
 }
 
-function getVerseType({ ayah }: Verse): string {
-  return ayah === 1 ? 'opening' : 'verse';
-}
-
 function getItemBottom(list: FlashListRef<Verse>, index: number): number {
   const layout = list.getLayout(index);
   return layout ? layout.y + layout.height : Infinity;
@@ -37,6 +33,13 @@ export function VerseList({ scope, verses, initialVerse, onScroll }: VerseListPr
   const listRef = useRef<FlashListRef<Verse>>(null);
   const windowHeight = useWindowDimensions().height;
   const [initialIndex] = useState(() => verses.indexOf(initialVerse));
+
+  // FlashList estimates heights by item type. If the estimate for the rows above `initialScrollIndex`
+  // changes during the first layout, rows overlap, so those rows have a type of their own.
+  const getVerseType = useCallback(
+    (_verse: Verse, index: number) => (index < initialIndex ? 'above' : 'below'),
+    [initialIndex],
+  );
 
   const handleScroll = useCallback(
     ({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) => {
