@@ -7,7 +7,7 @@ import { parseClosingPrayer } from './closing';
 import { BASMALA_MEANING, CHAPTER_MEANINGS, CLOSING_LINES, getRefrainMeaning } from './meanings';
 
 const SOURCE_LINE = {
-  tr: "Cevşen-i Kebîr'in Türkiye'de okunan metni. Temel hadis kitaplarında senedi yoktur. Kapanış duasına sonradan eklenen, bir hocayı ve talebelerini anan ifade alınmamıştır. Türkçe anlamı bir yapay zekâ modeliyle çevrilmiştir.",
+  tr: 'Cevşen-i Kebîr’in Türkiye’de okunan metni. Temel hadis kitaplarında senedi yoktur. Kapanış duasına sonradan eklenen, bir hocayı ve talebelerini anan ifade alınmamıştır. Türkçe anlamı bir yapay zekâ modeliyle çevrilmiştir.',
   ar: 'الجوشن الكبير بالنص المقروء في تركيا. ليس له إسناد في كتب الحديث المعتمدة. حُذفت من دعاء الختام عبارة متأخرة تذكر أحد الأساتذة وطلابه. تُرجم المعنى إلى التركية بنموذج ذكاء اصطناعي.',
 };
 

@@ -6,6 +6,8 @@ test.each([
   ['moves a damma from a long vowel to its consonant', 'نو\u064Fر', 'ن\u064Fور'],
   ['keeps the damma of a consonantal waw', 'عَفْوُكَ', 'عَفْوُكَ'],
   ['moves a superscript alef to its consonant', 'عَلى\u0670', 'عَل\u0670ى'],
+  ['moves a madda to its long vowel', 'سَمَ\u0653اء', 'سَمَا\u0653ء'],
+  ['keeps the madda of a superscript alef', 'عَل\u0670\u0653ي', 'عَل\u0670\u0653ى'],
   ['composes a hamza with its carrier', 'قَارِى\u064F\u0654', 'قَارِئُ'],
   ['adds dots to a consonantal yeh', 'هِىَ', 'هِيَ'],
   ['removes dots from an alef maksura', 'عَلَي', 'عَلَى'],

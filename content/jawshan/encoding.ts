@@ -16,6 +16,8 @@ const ENCODING_RULES: [pattern: RegExp, replacement: string][] = [
   // An unmarked yeh in place of alef maksura.
   [/(?<=\u0670)\u064A(?=\p{L})/gu, '\u0649'],
   [/(?<=[\u064E\u0670]\p{M}*)\u064A(?= |$)/gu, '\u0649'],
+  // A madda stored on the consonant belongs on its long vowel; otherwise it is drawn over the short vowel.
+  [/\u0653([\u0627\u0648\u064A])(?!\p{M})/gu, '$1\u0653'],
   // The conjunction "wa" joins the next word, and the vocative "ya" does not.
   [/(?<=^| )(\u0648\u064E) /g, '$1'],
   [/^(\u064A\u064E\u0627)(?=\p{L})/gu, '$1 '],

@@ -5,7 +5,7 @@ import chapterMeanings from './chapterMeanings.json';
 /** One list per chapter, one meaning per invocation. */
 export const CHAPTER_MEANINGS: string[][] = Object.values(chapterMeanings);
 
-export const BASMALA_MEANING = "Rahmân ve Rahîm olan Allah'ın adıyla";
+export const BASMALA_MEANING = 'Rahmân ve Rahîm olan Allah’ın adıyla';
 
 const REFRAIN_OPENING =
   'Sen her eksiklikten uzaksın, ey kendisinden başka ilâh olmayan! Aman diliyoruz, aman!';
@@ -19,7 +19,7 @@ export function getRefrainMeaning(chapterNumber: number): string {
 
 /** Each line of the closing prayer runs from `firstWordIndex` to the start of the next line. */
 export const CLOSING_LINES = [
-  { firstWordIndex: 0, meaning: 'Allahım, Rabbimiz! Bizi ateşten kurtar, koru ve selamete çıkar.' },
+  { firstWordIndex: 0, meaning: 'Allah’ım, Rabbimiz! Bizi ateşten kurtar, koru ve selamete çıkar.' },
   {
     firstWordIndex: 7,
     meaning: 'Bize afiyet ver, bizi affet ve bizi iyilerle birlikte kutsal yurdun olan cennete koy.',
@@ -31,13 +31,13 @@ export const CLOSING_LINES = [
   },
   {
     firstWordIndex: 30,
-    meaning: "Efendimiz Muhammed'e, ailesine ve ashabına, Muhammed'in iyilikleri sayısınca salât eyle.",
+    meaning: 'Efendimiz Muhammed’e, ailesine ve ashabına, Muhammed’in iyilikleri sayısınca salât eyle.',
   },
-  { firstWordIndex: 42, meaning: "Allah'ın adıyla. Allah bana yeter. Allah'tan başka ilâh yoktur." },
-  { firstWordIndex: 50, meaning: "Allah şahittir. De ki: O Allah'tır. Allah ne dilerse o olur." },
+  { firstWordIndex: 42, meaning: 'Allah’ın adıyla. Allah bana yeter. Allah’tan başka ilâh yoktur.' },
+  { firstWordIndex: 50, meaning: 'Allah şahittir. De ki: O Allah’tır. Allah ne dilerse o olur.' },
   {
     firstWordIndex: 58,
-    meaning: "Rabbim Allah'tır. Allah ne mübarektir. Allah ne yücedir. Allah'a tevekkül ettim.",
+    meaning: 'Rabbim Allah’tır. Allah ne mübarektir. Allah ne yücedir. Allah’a tevekkül ettim.',
   },
   { firstWordIndex: 67, meaning: 'Onlara karşı Allah sana yetecektir. O işitendir, bilendir.' },
   {
@@ -71,7 +71,7 @@ export const CLOSING_LINES = [
   {
     firstWordIndex: 154,
     meaning:
-      "Muhammed'i (Allah ona salât ve selam etsin) bizim adımıza, lâyık olduğu ve hak ettiği şekilde mükâfatlandır.",
+      'Muhammed’i (Allah ona salât ve selam etsin) bizim adımıza, lâyık olduğu ve hak ettiği şekilde mükâfatlandır.',
   },
   {
     firstWordIndex: 166,
@@ -86,7 +86,7 @@ export const CLOSING_LINES = [
   },
   {
     firstWordIndex: 209,
-    meaning: "Yerin sarsılmasını ve O'nun korkusundan dağların parçalanmasını da uzaklaştır.",
+    meaning: 'Yerin sarsılmasını ve O’nun korkusundan dağların parçalanmasını da uzaklaştır.',
   },
   {
     firstWordIndex: 215,
@@ -98,6 +98,6 @@ export const CLOSING_LINES = [
     meaning:
       'Rahmetinle bize dünyada ve ahirette esenlik, afiyet ve hayır nasip et, ey merhametlilerin en merhametlisi!',
   },
-  { firstWordIndex: 241, meaning: "Allah, Efendimiz Muhammed'e, ailesine ve bütün ashabına salât etsin." },
-  { firstWordIndex: 249, meaning: "Hamd, âlemlerin Rabbi olan Allah'a mahsustur." },
+  { firstWordIndex: 241, meaning: 'Allah, Efendimiz Muhammed’e, ailesine ve bütün ashabına salât etsin.' },
+  { firstWordIndex: 249, meaning: 'Hamd, âlemlerin Rabbi olan Allah’a mahsustur.' },
 ];
