@@ -24,7 +24,7 @@ export const MERITS: VirtueEntry[] = [
   {
     surahs: [2],
     arabic:
-      'يَا أَبَا الْمُنْذِرِ، أَتَدْرِي أَيُّ آيَةٍ مِنْ كِتَابِ اللَّهِ مَعَكَ أَعْظَمُ؟ قَالَ: قُلْتُ: «اللَّهُ لَا إِلَهَ إِلَّا هُوَ الْحَيُّ الْقَيُّومُ». قَالَ: فَضَرَبَ فِي صَدْرِي وَقَالَ: وَاللَّهِ لِيَهْنِكَ الْعِلْمُ أَبَا الْمُنْذِرِ',
+      'يَا أَبَا الْمُنْذِرِ، أَتَدْرِي أَيُّ آيَةٍ مِنْ كِتَابِ اللَّهِ مَعَكَ أَعْظَمُ؟ قَالَ: قُلْتُ: «اللَّهُ لَا إِلَٰهَ إِلَّا هُوَ الْحَيُّ الْقَيُّومُ». قَالَ: فَضَرَبَ فِي صَدْرِي وَقَالَ: وَاللَّهِ لِيَهْنِكَ الْعِلْمُ أَبَا الْمُنْذِرِ',
     meaning:
       '(Übey b. Kâ’b anlatıyor: Resûlullah) “Ebü’l-Münzir, Allah’ın kitabından ezberindeki hangi âyet en büyüktür, bilir misin?” diye sordu. “Âyetü’l-Kürsî” dedim. Göğsüme vurdu ve “Vallahi, ilim sana kutlu olsun Ebü’l-Münzir” buyurdu.',
     narration: { collection: 'muslim', number: 810, book: 6, chapter: 44, grade: 'sahih' },
@@ -109,7 +109,7 @@ export const MERITS: VirtueEntry[] = [
   {
     surahs: [55],
     arabic:
-      'خَرَجَ رَسُولُ اللَّهِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ عَلَى أَصْحَابِهِ، فَقَرَأَ عَلَيْهِمْ سُورَةَ الرَّحْمَنِ مِنْ أَوَّلِهَا إِلَى آخِرِهَا، فَسَكَتُوا، فَقَالَ: لَقَدْ قَرَأْتُهَا عَلَى الْجِنِّ لَيْلَةَ الْجِنِّ، فَكَانُوا أَحْسَنَ مَرْدُودًا مِنْكُمْ',
+      'خَرَجَ رَسُولُ اللَّهِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ عَلَى أَصْحَابِهِ، فَقَرَأَ عَلَيْهِمْ سُورَةَ الرَّحْمَٰنِ مِنْ أَوَّلِهَا إِلَى آخِرِهَا، فَسَكَتُوا، فَقَالَ: لَقَدْ قَرَأْتُهَا عَلَى الْجِنِّ لَيْلَةَ الْجِنِّ، فَكَانُوا أَحْسَنَ مَرْدُودًا مِنْكُمْ',
     meaning:
       'Resûlullah ashabının yanına çıktı ve onlara Rahmân sûresini baştan sona okudu. Sessiz kaldıklarını görünce şöyle buyurdu: “Bu sûreyi cin gecesinde cinlere okudum; onlar sizden daha güzel karşılık verdiler.”',
     narration: { collection: 'tirmidhi', number: 3291, book: 47, chapter: null, grade: 'weak' },

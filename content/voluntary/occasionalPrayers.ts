@@ -16,7 +16,7 @@ export const OCCASIONAL_PRAYERS: VoluntaryPrayerEntry[] = [
     },
     source: {
       arabic:
-        'إِذَا أَنْتَ فَعَلْتَ ذَلِكَ غَفَرَ اللَّهُ لَكَ ذَنْبَكَ: أَوَّلَهُ وَآخِرَهُ، قَدِيمَهُ وَحَدِيثَهُ، خَطَأَهُ وَعَمْدَهُ، صَغِيرَهُ وَكَبِيرَهُ، سِرَّهُ وَعَلَانِيَتَهُ، عَشْرَ خِصَالٍ: أَنْ تُصَلِّيَ أَرْبَعَ رَكَعَاتٍ…',
+        'إِذَا أَنْتَ فَعَلْتَ ذَٰلِكَ غَفَرَ اللَّهُ لَكَ ذَنْبَكَ: أَوَّلَهُ وَآخِرَهُ، قَدِيمَهُ وَحَدِيثَهُ، خَطَأَهُ وَعَمْدَهُ، صَغِيرَهُ وَكَبِيرَهُ، سِرَّهُ وَعَلَانِيَتَهُ، عَشْرَ خِصَالٍ: أَنْ تُصَلِّيَ أَرْبَعَ رَكَعَاتٍ…',
       meaning:
         '(Resûlullah, amcası Abbas’a bu namazı öğretirken şöyle buyurdu:) Bunu yaparsan Allah günahının ilkini ve sonunu, eskisini ve yenisini, yanılarak ve bilerek işleneni, küçüğünü ve büyüğünü, gizlisini ve açığını, bu on türünü de bağışlar: Dört rekât namaz kılarsın…',
       narration: { collection: 'abudawud', number: 1297, book: 5, chapter: 14, grade: 'hasan' },

@@ -35,7 +35,7 @@ export const CHARACTER_HADITH: NarratedEntry[] = [
   },
   {
     arabic: 'إِنَّ الرِّفْقَ لَا يَكُونُ فِي شَيْءٍ إِلَّا زَانَهُ، وَلَا يُنْزَعُ مِنْ شَيْءٍ إِلَّا شَانَهُ',
-    meaning: 'Yumuşaklık nerede bulunursa onu güzelleştirir; nereden çekilip alınırsa onu çirkin bırakır.',
+    meaning: 'Yumuşaklık, bulunduğu her şeyi güzelleştirir; çekilip alındığı her şeyi de çirkin bırakır.',
     narration: { collection: 'muslim', number: 2594, book: 45, chapter: 23, grade: 'sahih' },
   },
   {
@@ -65,7 +65,7 @@ export const CHARACTER_HADITH: NarratedEntry[] = [
   },
   {
     arabic: 'أَكْمَلُ الْمُؤْمِنِينَ إِيمَانًا أَحْسَنُهُمْ خُلُقًا',
-    meaning: 'Müminlerin imanı en olgun olanı, ahlâkı en güzel olanıdır.',
+    meaning: 'İmanı en olgun mümin, ahlâkı en güzel olandır.',
     narration: { collection: 'abudawud', number: 4682, book: 42, chapter: 16, grade: 'hasan' },
   },
   {

@@ -119,7 +119,7 @@ export const CHARITY_HADITH: NarratedEntry[] = [
     narration: { collection: 'muslim', number: 533, book: 5, chapter: 4, grade: 'sahih' },
   },
   {
-    arabic: 'مَنْ دَعَا إِلَى هُدًى كَانَ لَهُ مِنَ الْأَجْرِ مِثْلُ أُجُورِ مَنْ تَبِعَهُ، لَا يَنْقُصُ ذَلِكَ مِنْ أُجُورِهِمْ شَيْئًا',
+    arabic: 'مَنْ دَعَا إِلَى هُدًى كَانَ لَهُ مِنَ الْأَجْرِ مِثْلُ أُجُورِ مَنْ تَبِعَهُ، لَا يَنْقُصُ ذَٰلِكَ مِنْ أُجُورِهِمْ شَيْئًا',
     meaning:
       'Doğru yola çağırana, kendisine uyanların sevabı kadar sevap vardır; bu, onların sevabından hiçbir şey eksiltmez.',
     narration: { collection: 'muslim', number: 2674, book: 47, chapter: 6, grade: 'sahih' },

@@ -7,9 +7,9 @@ export const COMMUNITY_HADITH: NarratedEntry[] = [
     narration: { collection: 'bukhari', number: 7376, book: 97, chapter: 2, grade: 'sahih' },
   },
   {
-    arabic: 'الرَّاحِمُونَ يَرْحَمُهُمُ الرَّحْمَنُ، ارْحَمُوا مَنْ فِي الْأَرْضِ يَرْحَمْكُمْ مَنْ فِي السَّمَاءِ',
+    arabic: 'الرَّاحِمُونَ يَرْحَمُهُمُ الرَّحْمَٰنُ، ارْحَمُوا مَنْ فِي الْأَرْضِ يَرْحَمْكُمْ مَنْ فِي السَّمَاءِ',
     meaning:
-      'Merhamet edenlere Rahmân da merhamet eder. Yerdekilere merhamet edin ki göktekiler de size merhamet etsin.',
+      'Merhamet edenlere Rahmân da merhamet eder. Yerdekilere merhamet edin ki gökte olan da size merhamet etsin.',
     narration: { collection: 'tirmidhi', number: 1924, book: 27, chapter: 16, grade: 'hasan' },
   },
   {
@@ -43,7 +43,7 @@ export const COMMUNITY_HADITH: NarratedEntry[] = [
     narration: { collection: 'muslim', number: 2558, book: 45, chapter: 7, grade: 'sahih' },
   },
   {
-    arabic: 'لَا يَحِلُّ لِمُسْلِمٍ أَنْ يَهْجُرَ أَخَاهُ فَوْقَ ثَلَاثِ لَيَالٍ، يَلْتَقِيَانِ فَيُعْرِضُ هَذَا وَيُعْرِضُ هَذَا، وَخَيْرُهُمَا الَّذِي يَبْدَأُ بِالسَّلَامِ',
+    arabic: 'لَا يَحِلُّ لِمُسْلِمٍ أَنْ يَهْجُرَ أَخَاهُ فَوْقَ ثَلَاثِ لَيَالٍ، يَلْتَقِيَانِ فَيُعْرِضُ هَٰذَا وَيُعْرِضُ هَٰذَا، وَخَيْرُهُمَا الَّذِي يَبْدَأُ بِالسَّلَامِ',
     meaning:
       'Bir Müslümanın kardeşine üç geceden fazla küs durması, karşılaştıklarında birbirlerinden yüz çevirmeleri helâl değildir. İkisinin hayırlısı önce selâm verendir.',
     narration: { collection: 'muslim', number: 2560, book: 45, chapter: 8, grade: 'sahih' },
@@ -54,7 +54,7 @@ export const COMMUNITY_HADITH: NarratedEntry[] = [
     narration: { collection: 'bukhari', number: 5986, book: 78, chapter: 12, grade: 'sahih' },
   },
   {
-    arabic: 'لَيْسَ الْوَاصِلُ بِالْمُكَافِئِ، وَلَكِنِ الْوَاصِلُ الَّذِي إِذَا قَطَعَتْ رَحِمُهُ وَصَلَهَا',
+    arabic: 'لَيْسَ الْوَاصِلُ بِالْمُكَافِئِ، وَلَٰكِنِ الْوَاصِلُ الَّذِي إِذَا قَطَعَتْ رَحِمُهُ وَصَلَهَا',
     meaning:
       'Akrabasını gözeten, gördüğü iyiliğe karşılık veren değildir; asıl gözeten, akrabası bağını kopardığında da o bağı sürdürendir.',
     narration: { collection: 'bukhari', number: 5991, book: 78, chapter: 15, grade: 'sahih' },
@@ -77,7 +77,7 @@ export const COMMUNITY_HADITH: NarratedEntry[] = [
   },
   {
     arabic: 'رِضَا الرَّبِّ فِي رِضَا الْوَالِدِ، وَسَخَطُ الرَّبِّ فِي سَخَطِ الْوَالِدِ',
-    meaning: 'Rabbin rızası anne babanın rızasında, Rabbin gazabı da anne babanın öfkesindedir.',
+    meaning: 'Rabbin rızası (anne ve) babanın rızasında, Rabbin gazabı da (anne ve) babanın öfkesindedir.',
     narration: { collection: 'tirmidhi', number: 1899, book: 27, chapter: 3, grade: 'hasan' },
   },
   {

@@ -18,7 +18,7 @@ export const FAITH_HADITH: NarratedEntry[] = [
     narration: { collection: 'muslim', number: 34, book: 1, chapter: 11, grade: 'sahih' },
   },
   {
-    arabic: 'إِنَّ اللَّهَ لَا يَنْظُرُ إِلَى صُوَرِكُمْ وَأَمْوَالِكُمْ، وَلَكِنْ يَنْظُرُ إِلَى قُلُوبِكُمْ وَأَعْمَالِكُمْ',
+    arabic: 'إِنَّ اللَّهَ لَا يَنْظُرُ إِلَى صُوَرِكُمْ وَأَمْوَالِكُمْ، وَلَٰكِنْ يَنْظُرُ إِلَى قُلُوبِكُمْ وَأَعْمَالِكُمْ',
     meaning: 'Allah sizin görünüşünüze ve mallarınıza değil, kalplerinize ve amellerinize bakar.',
     narration: { collection: 'muslim', number: 2564, book: 45, chapter: 10, grade: 'sahih' },
   },
@@ -102,7 +102,7 @@ export const FAITH_HADITH: NarratedEntry[] = [
     narration: { collection: 'bukhari', number: 6412, book: 81, chapter: 1, grade: 'sahih' },
   },
   {
-    arabic: 'لَيْسَ الْغِنَى عَنْ كَثْرَةِ الْعَرَضِ، وَلَكِنَّ الْغِنَى غِنَى النَّفْسِ',
+    arabic: 'لَيْسَ الْغِنَى عَنْ كَثْرَةِ الْعَرَضِ، وَلَٰكِنَّ الْغِنَى غِنَى النَّفْسِ',
     meaning: 'Zenginlik mal çokluğuyla olmaz; asıl zenginlik gönül zenginliğidir.',
     narration: { collection: 'bukhari', number: 6446, book: 81, chapter: 15, grade: 'sahih' },
   },

@@ -8,7 +8,7 @@ export const WORSHIP_HADITH: NarratedEntry[] = [
   },
   {
     arabic:
-      'كَلِمَتَانِ خَفِيفَتَانِ عَلَى اللِّسَانِ، ثَقِيلَتَانِ فِي الْمِيزَانِ، حَبِيبَتَانِ إِلَى الرَّحْمَنِ: سُبْحَانَ اللَّهِ وَبِحَمْدِهِ، سُبْحَانَ اللَّهِ الْعَظِيمِ',
+      'كَلِمَتَانِ خَفِيفَتَانِ عَلَى اللِّسَانِ، ثَقِيلَتَانِ فِي الْمِيزَانِ، حَبِيبَتَانِ إِلَى الرَّحْمَٰنِ: سُبْحَانَ اللَّهِ وَبِحَمْدِهِ، سُبْحَانَ اللَّهِ الْعَظِيمِ',
     meaning:
       'Dile hafif, mizanda ağır, Rahmân’a sevgili iki söz vardır: “Sübhânallâhi ve bihamdihî, sübhânallâhil azîm.”',
     narration: { collection: 'bukhari', number: 6682, book: 83, chapter: 19, grade: 'sahih' },
@@ -45,7 +45,7 @@ export const WORSHIP_HADITH: NarratedEntry[] = [
   },
   {
     arabic: 'رَكْعَتَا الْفَجْرِ خَيْرٌ مِنَ الدُّنْيَا وَمَا فِيهَا',
-    meaning: 'Sabah namazının iki rekât sünneti, dünyadan ve içindekilerden daha hayırlıdır.',
+    meaning: 'Sabah namazının iki rekâtı (sünneti), dünyadan ve içindekilerden daha hayırlıdır.',
     narration: { collection: 'muslim', number: 725, book: 6, chapter: 14, grade: 'sahih' },
   },
   {
@@ -71,9 +71,9 @@ export const WORSHIP_HADITH: NarratedEntry[] = [
     narration: { collection: 'muslim', number: 245, book: 2, chapter: 11, grade: 'sahih' },
   },
   {
-    arabic: 'لَأَنْ أَقُولَ: سُبْحَانَ اللَّهِ، وَالْحَمْدُ لِلَّهِ، وَلَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، أَحَبُّ إِلَيَّ مِمَّا طَلَعَتْ عَلَيْهِ الشَّمْسُ',
+    arabic: 'لَأَنْ أَقُولَ: سُبْحَانَ اللَّهِ، وَالْحَمْدُ لِلَّهِ، وَلَا إِلَٰهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، أَحَبُّ إِلَيَّ مِمَّا طَلَعَتْ عَلَيْهِ الشَّمْسُ',
     meaning:
-      '“Sübhânallâhi velhamdü lillâhi ve lâ ilâhe illallâhü vallâhü ekber” demek, bana üzerine güneş doğan her şeyden daha sevimlidir.',
+      '“Sübhânallâhi velhamdü lillâhi ve lâ ilâhe illallâhü vallâhü ekber” demem, bana üzerine güneş doğan her şeyden daha sevimlidir.',
     narration: { collection: 'muslim', number: 2695, book: 48, chapter: 10, grade: 'sahih' },
   },
   {
@@ -99,7 +99,7 @@ export const WORSHIP_HADITH: NarratedEntry[] = [
     narration: { collection: 'muslim', number: 2734, book: 48, chapter: 24, grade: 'sahih' },
   },
   {
-    arabic: 'أَفْضَلُ الذِّكْرِ لَا إِلَهَ إِلَّا اللَّهُ، وَأَفْضَلُ الدُّعَاءِ الْحَمْدُ لِلَّهِ',
+    arabic: 'أَفْضَلُ الذِّكْرِ لَا إِلَٰهَ إِلَّا اللَّهُ، وَأَفْضَلُ الدُّعَاءِ الْحَمْدُ لِلَّهِ',
     meaning: 'Zikrin en faziletlisi “Lâ ilâhe illallah”, duanın en faziletlisi “Elhamdülillâh”tır.',
     narration: { collection: 'tirmidhi', number: 3383, book: 48, chapter: 9, grade: 'hasan' },
   },

@@ -1,5 +1,10 @@
 import type { DuaEntry } from '../types';
 
+const AFTER_PRAYER_NOTE = {
+  tr: 'Her namazdan sonra otuz üç kez söylenir.',
+  ar: 'يقال ثلاثًا وثلاثين مرة بعد كل صلاة.',
+};
+
 export const DHIKR_ENTRIES: DuaEntry[] = [
   {
     id: 'subhanallah',
@@ -8,6 +13,7 @@ export const DHIKR_ENTRIES: DuaEntry[] = [
     meaning: 'Allah her türlü eksiklikten uzaktır.',
     narration: { collection: 'bukhari', number: 843, book: 10, chapter: 155, grade: 'sahih' },
     count: 33,
+    note: AFTER_PRAYER_NOTE,
     keywords: ['tesbih'],
   },
   {
@@ -17,7 +23,7 @@ export const DHIKR_ENTRIES: DuaEntry[] = [
     meaning: 'Hamd Allah’a mahsustur.',
     narration: { collection: 'tirmidhi', number: 3383, book: 48, chapter: 9, grade: 'hasan' },
     count: 33,
-    note: { tr: 'Her namazdan sonra otuz üç kez söylenir.', ar: 'يقال ثلاثًا وثلاثين مرة بعد كل صلاة.' },
+    note: AFTER_PRAYER_NOTE,
     evidence: {
       arabic: 'وَحَمِدَ اللَّهَ ثَلَاثًا وَثَلَاثِينَ',
       narration: { collection: 'muslim', number: 597, book: 5, chapter: 26, grade: 'sahih' },
@@ -31,6 +37,7 @@ export const DHIKR_ENTRIES: DuaEntry[] = [
     meaning: 'Allah en büyüktür.',
     narration: { collection: 'muslim', number: 595, book: 5, chapter: 26, grade: 'sahih' },
     count: 33,
+    note: AFTER_PRAYER_NOTE,
     keywords: ['tekbir'],
   },
   {

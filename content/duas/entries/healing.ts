@@ -53,7 +53,7 @@ export const HEALING_ENTRIES: DuaEntry[] = [
     title: { tr: 'Her derde karşı şifa dileği', ar: 'باسم الله يبريك' },
     arabic: 'بِاسْمِ اللَّهِ يُبْرِيكَ، وَمِنْ كُلِّ دَاءٍ يَشْفِيكَ، وَمِنْ شَرِّ حَاسِدٍ إِذَا حَسَدَ، وَشَرِّ كُلِّ ذِي عَيْنٍ',
     meaning:
-      'Allah’ın adıyla. O seni iyileştirsin; her dertten, haset ettiğinde hasetçinin şerrinden ve nazarı değen herkesin şerrinden sana şifa versin.',
+      'Allah’ın adıyla. O seni iyileştirsin, her derdine şifa versin; haset ettiğinde hasetçinin şerrinden ve nazarı değen herkesin şerrinden seni kurtarsın.',
     narration: { collection: 'muslim', number: 2185, book: 39, chapter: 16, grade: 'sahih' },
     keywords: ['nazar', 'rukye', 'haset'],
   },
@@ -80,7 +80,7 @@ export const HEALING_ENTRIES: DuaEntry[] = [
     title: { tr: 'Şifa senin elindedir', ar: 'بيدك الشفاء' },
     arabic: 'امْسَحِ الْبَاسَ رَبَّ النَّاسِ، بِيَدِكَ الشِّفَاءُ، لَا كَاشِفَ لَهُ إِلَّا أَنْتَ',
     meaning:
-      'Ey insanların Rabbi, bu derdi silip gider! Şifa senin elindedir. Onu senden başka giderecek yoktur.',
+      'Ey insanların Rabbi, bu derdi silip al! Şifa senin elindedir. Onu senden başka giderecek yoktur.',
     narration: { collection: 'bukhari', number: 5744, book: 76, chapter: 38, grade: 'sahih' },
     keywords: ['hastalık', 'rukye'],
   },

@@ -33,7 +33,7 @@ export const SLEEP_ENTRIES: DuaEntry[] = [
     arabic:
       'اللَّهُمَّ أَسْلَمْتُ نَفْسِي إِلَيْكَ، وَوَجَّهْتُ وَجْهِي إِلَيْكَ، وَفَوَّضْتُ أَمْرِي إِلَيْكَ، وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ، رَغْبَةً وَرَهْبَةً إِلَيْكَ، لَا مَلْجَأَ وَلَا مَنْجَا مِنْكَ إِلَّا إِلَيْكَ، آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ، وَنَبِيِّكَ الَّذِي أَرْسَلْتَ',
     meaning:
-      'Allah’ım! Rahmetini umarak ve senden korkarak kendimi sana teslim ettim, yüzümü sana çevirdim, işimi sana bıraktım, sırtımı sana dayadım. Senden sığınılacak ve kurtulacak yer yine ancak sensin. İndirdiğin kitabına ve gönderdiğin peygamberine iman ettim.',
+      'Allah’ım! Rahmetini umarak ve senden korkarak kendimi sana teslim ettim, yüzümü sana çevirdim, işimi sana bıraktım, sırtımı sana dayadım. Senden yine sana sığınmaktan başka ne bir sığınak ne de bir kurtuluş vardır. İndirdiğin kitabına ve gönderdiğin peygamberine iman ettim.',
     narration: { collection: 'bukhari', number: 6315, book: 80, chapter: 9, grade: 'sahih' },
     note: { tr: 'Sağ yana yatarak okunur.', ar: 'يقال بعد الاضطجاع على الشق الأيمن.' },
     keywords: ['yatarken', 'gece'],

@@ -6,14 +6,14 @@ export const FRIDAY_VERSES: TranslatedDuaEntry[] = [
     title: { tr: 'Cuma âyetleri', ar: 'آيات الجمعة' },
     range: { surah: 62, fromAyah: 9, toAyah: 11 },
     meaning:
-      "Ey iman edenler! Cuma günü namaza çağrıldığında Allah'ı anmaya koşun ve alışverişi bırakın. Bilirseniz bu sizin için daha hayırlıdır. Namaz bitince yeryüzüne dağılın, Allah'ın lütfundan nasibinizi arayın ve Allah'ı çok anın ki kurtuluşa eresiniz. Onlar bir ticaret ya da eğlence görünce dağılıp ona gittiler ve seni ayakta bıraktılar. De ki: Allah katındaki, eğlenceden de ticaretten de hayırlıdır. Allah rızık verenlerin en hayırlısıdır.",
+      'Ey iman edenler! Cuma günü namaza çağrıldığında Allah’ı anmaya koşun ve alışverişi bırakın. Bilirseniz bu sizin için daha hayırlıdır. Namaz bitince yeryüzüne dağılın, Allah’ın lütfundan nasibinizi arayın ve Allah’ı çok anın ki kurtuluşa eresiniz. Onlar bir ticaret ya da eğlence görünce dağılıp ona gittiler ve seni ayakta bıraktılar. De ki: Allah katındaki, eğlenceden de ticaretten de hayırlıdır. Allah rızık verenlerin en hayırlısıdır.',
   },
   {
     id: 'salavat-ayeti',
-    title: { tr: 'Salavat âyeti', ar: 'آية الصلاة على النبي' },
+    title: { tr: 'Salavât âyeti', ar: 'آية الصلاة على النبي' },
     range: { surah: 33, fromAyah: 56, toAyah: 56 },
     meaning:
-      "Şüphesiz Allah ve melekleri Peygamber'e salât ederler. Ey iman edenler! Siz de ona salât edin ve gönülden selam verin.",
+      'Şüphesiz Allah ve melekleri Peygamber’e salât ederler. Ey iman edenler! Siz de ona salât edin ve gönülden selâm verin.',
     note: { tr: 'Cuma hutbesinden önce okunması gelenektir.', ar: 'جرت العادة بتلاوتها قبل خطبة الجمعة.' },
   },
   {
@@ -35,6 +35,6 @@ export const EVIL_EYE_VERSE: TranslatedDuaEntry = {
   title: { tr: 'Nazar âyeti', ar: 'آية العين' },
   range: { surah: 68, fromAyah: 51, toAyah: 52 },
   meaning:
-    "İnkâr edenler Kur'an'ı işittiklerinde neredeyse seni bakışlarıyla devireceklerdi. “O kesinlikle bir deli” diyorlar. Oysa Kur'an, âlemler için bir öğütten başka bir şey değildir.",
+    'İnkâr edenler Kur’an’ı işittiklerinde neredeyse seni bakışlarıyla devireceklerdi. “O kesinlikle bir deli” diyorlar. Oysa Kur’an, âlemler için bir öğütten başka bir şey değildir.',
   note: { tr: 'Nazara karşı okunması geleneğe dayanır.', ar: 'قراءتها لدفع العين مما جرت به العادة.' },
 };

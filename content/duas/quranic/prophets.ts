@@ -21,7 +21,7 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
   {
     id: 'adem-tovbe',
     group: ADAM,
-    title: { tr: "Hz. Âdem'in tövbesi", ar: 'توبة آدم' },
+    title: { tr: 'Hz. Âdem’in tövbesi', ar: 'توبة آدم' },
     range: { surah: 7, fromAyah: 23, toAyah: 23, fromWord: 2 },
     meaning:
       'Rabbimiz! Biz kendimize zulmettik. Bizi bağışlamaz ve bize merhamet etmezsen elbette kaybedenlerden oluruz.',
@@ -46,7 +46,7 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     group: NUH,
     title: { tr: 'Bereketli bir varış için', ar: 'دعاء المنزل المبارك' },
     range: { surah: 23, fromAyah: 29, toAyah: 29, fromWord: 2 },
-    meaning: 'Rabbim! Beni bereketli bir yere indir. Sen konuk edenlerin en hayırlısısın.',
+    meaning: 'Rabbim! Beni bereketli bir yere indir. Sen konuk ağırlayanların en hayırlısısın.',
   },
   {
     id: 'nuh-magfiret',
@@ -59,10 +59,10 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
   {
     id: 'hud-tevekkul',
     group: HUD,
-    title: { tr: "Hz. Hûd'un tevekkülü", ar: 'توكل هود' },
+    title: { tr: 'Hz. Hûd’un tevekkülü', ar: 'توكل هود' },
     range: { surah: 11, fromAyah: 56, toAyah: 56 },
     meaning:
-      "Ben, benim de Rabbim, sizin de Rabbiniz olan Allah'a dayandım. O'nun perçeminden tutmadığı hiçbir canlı yoktur. Şüphesiz Rabbim dosdoğru bir yol üzeredir.",
+      'Ben, benim de Rabbim, sizin de Rabbiniz olan Allah’a dayandım. O’nun perçeminden tutmadığı hiçbir canlı yoktur. Şüphesiz Rabbim dosdoğru bir yol üzeredir.',
   },
   {
     id: 'ibrahim-kabul',
@@ -93,19 +93,19 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     title: { tr: 'Hikmet ve güzel bir ad için', ar: 'دعاء الحكمة ولسان الصدق' },
     range: { surah: 26, fromAyah: 83, toAyah: 85 },
     meaning:
-      'Rabbim! Bana hikmet bağışla ve beni salihlerin arasına kat. Sonradan gelenler arasında doğrulukla anılmayı bana nasip et. Beni nimet cennetinin vârislerinden kıl.',
+      'Rabbim! Bana hikmet bağışla ve beni sâlihlerin arasına kat. Sonradan gelenler arasında doğrulukla anılmayı bana nasip et. Beni nimet cennetinin vârislerinden kıl.',
   },
   {
     id: 'ibrahim-salih-evlat',
     group: IBRAHIM,
-    title: { tr: 'Salih evlat için', ar: 'دعاء الولد الصالح' },
+    title: { tr: 'Sâlih evlât için', ar: 'دعاء الولد الصالح' },
     range: { surah: 37, fromAyah: 100, toAyah: 100 },
-    meaning: 'Rabbim! Bana salihlerden olacak bir evlat bağışla.',
+    meaning: 'Rabbim! Bana sâlihlerden olacak bir evlât bağışla.',
   },
   {
     id: 'ibrahim-tevekkul',
     group: IBRAHIM,
-    title: { tr: "Allah'a dayanma ve yöneliş", ar: 'دعاء التوكل والإنابة' },
+    title: { tr: 'Allah’a dayanma ve yöneliş', ar: 'دعاء التوكل والإنابة' },
     range: { surah: 60, fromAyah: 4, toAyah: 5, fromWord: 46 },
     meaning:
       'Rabbimiz! Yalnız sana dayandık, yalnız sana yöneldik; dönüş de yalnız sanadır. Rabbimiz! Bizi inkâr edenler için bir imtihan konusu yapma. Bizi bağışla, Rabbimiz! Şüphesiz üstün olan, hikmet sahibi olan sensin.',
@@ -127,9 +127,9 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
   {
     id: 'yakub-huzun',
     group: YAQUB,
-    title: { tr: "Hüznünü Allah'a açma", ar: 'شكوى الحزن إلى الله' },
+    title: { tr: 'Hüznünü Allah’a açma', ar: 'شكوى الحزن إلى الله' },
     range: { surah: 12, fromAyah: 86, toAyah: 86, fromWord: 2, toWord: 7 },
-    meaning: "Ben derdimi ve hüznümü yalnız Allah'a arz ederim.",
+    meaning: 'Ben derdimi ve hüznümü yalnız Allah’a arz ederim.',
   },
   {
     id: 'yusuf-guzel-son',
@@ -137,7 +137,7 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     title: { tr: 'Müslüman olarak can vermek için', ar: 'دعاء حسن الخاتمة' },
     range: { surah: 12, fromAyah: 101, toAyah: 101, fromWord: 1 },
     meaning:
-      'Rabbim! Bana hükümranlıktan bir pay verdin, bana rüyaların yorumundan öğrettin. Ey gökleri ve yeri yoktan yaratan! Dünyada da ahirette de sahibim sensin. Canımı Müslüman olarak al ve beni salihlerin arasına kat.',
+      'Rabbim! Bana hükümranlıktan bir pay verdin, bana rüyaların yorumunu öğrettin. Ey gökleri ve yeri yoktan yaratan! Dünyada da âhirette de sahibim sensin. Canımı Müslüman olarak al ve beni sâlihlerin arasına kat.',
   },
   {
     id: 'suayb-hukum',
@@ -149,14 +149,14 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
   {
     id: 'suayb-basari',
     group: SHUAYB,
-    title: { tr: "Başarıyı Allah'tan bilme", ar: 'دعاء التوفيق' },
+    title: { tr: 'Başarıyı Allah’tan bilme', ar: 'دعاء التوفيق' },
     range: { surah: 11, fromAyah: 88, toAyah: 88, fromWord: 28 },
-    meaning: "Başarım ancak Allah'ın yardımıyladır. Yalnız O'na dayandım, yalnız O'na yönelirim.",
+    meaning: 'Başarım ancak Allah’ın yardımıyladır. Yalnız O’na dayandım, yalnız O’na yönelirim.',
   },
   {
     id: 'eyyub-sifa',
     group: AYYUB,
-    title: { tr: "Hz. Eyyûb'un hastalıktaki duası", ar: 'دعاء أيوب في الضر' },
+    title: { tr: 'Hz. Eyyûb’un hastalıktaki duası', ar: 'دعاء أيوب في الضر' },
     range: { surah: 21, fromAyah: 83, toAyah: 83, fromWord: 5 },
     meaning: 'Başıma bu dert geldi. Sen ise merhametlilerin en merhametlisisin.',
   },
@@ -201,12 +201,12 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     title: { tr: 'Nimete şükredebilmek için', ar: 'دعاء شكر النعمة' },
     range: { surah: 27, fromAyah: 19, toAyah: 19, fromWord: 6 },
     meaning:
-      'Rabbim! Bana ve anne babama verdiğin nimete şükretmeyi ve razı olacağın salih ameller işlemeyi gönlüme koy. Rahmetinle beni salih kullarının arasına al.',
+      'Rabbim! Bana ve anne babama verdiğin nimete şükretmeyi ve razı olacağın sâlih ameller işlemeyi gönlüme koy. Rahmetinle beni sâlih kullarının arasına al.',
   },
   {
     id: 'yunus-tesbih',
     group: YUNUS,
-    title: { tr: "Hz. Yûnus'un karanlıklardaki duası", ar: 'دعاء يونس في الظلمات' },
+    title: { tr: 'Hz. Yûnus’un karanlıklardaki duası', ar: 'دعاء يونس في الظلمات' },
     range: { surah: 21, fromAyah: 87, toAyah: 87, fromWord: 15 },
     meaning: 'Senden başka ilâh yoktur. Sen her eksiklikten uzaksın. Ben gerçekten zalimlerden oldum.',
   },
@@ -230,7 +230,7 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     title: { tr: 'Sofra ve rızık duası', ar: 'دعاء المائدة والرزق' },
     range: { surah: 5, fromAyah: 114, toAyah: 114, fromWord: 5 },
     meaning:
-      'Allahım, Rabbimiz! Bize gökten bir sofra indir ki hem öncekilerimiz hem sonrakilerimiz için bir bayram ve senden bir işaret olsun. Bizi rızıklandır; sen rızık verenlerin en hayırlısısın.',
+      'Allah’ım, Rabbimiz! Bize gökten bir sofra indir ki hem öncekilerimiz hem sonrakilerimiz için bir bayram ve senden bir işaret olsun. Bizi rızıklandır; sen rızık verenlerin en hayırlısısın.',
   },
   {
     id: 'muhammed-mulk',
@@ -238,14 +238,14 @@ export const PROPHETS_PRAYERS: TranslatedDuaEntry[] = [
     title: { tr: 'Mülkün sahibine yakarış', ar: 'دعاء مالك الملك' },
     range: { surah: 3, fromAyah: 26, toAyah: 27, fromWord: 2 },
     meaning:
-      'Ey mülkün sahibi Allahım! Mülkü dilediğine verir, dilediğinden çekip alırsın. Dilediğini yüceltir, dilediğini alçaltırsın. Hayır senin elindedir. Şüphesiz senin her şeye gücün yeter. Geceyi gündüze katar, gündüzü geceye katarsın. Ölüden diriyi çıkarır, diriden ölüyü çıkarırsın. Dilediğine de hesapsız rızık verirsin.',
+      'Ey mülkün sahibi Allah’ım! Mülkü dilediğine verir, dilediğinden çekip alırsın. Dilediğini yüceltir, dilediğini alçaltırsın. Hayır senin elindedir. Şüphesiz senin her şeye gücün yeter. Geceyi gündüze katar, gündüzü geceye katarsın. Ölüden diriyi çıkarır, diriden ölüyü çıkarırsın. Dilediğine de hesapsız rızık verirsin.',
   },
   {
     id: 'muhammed-tevekkul',
     group: MUHAMMAD,
     title: { tr: 'Allah bana yeter', ar: 'دعاء الكفاية والتوكل' },
     range: { surah: 9, fromAyah: 129, toAyah: 129, fromWord: 4 },
-    meaning: "Allah bana yeter. O'ndan başka ilâh yoktur. Yalnız O'na dayandım. O, büyük arşın Rabbidir.",
+    meaning: 'Allah bana yeter. O’ndan başka ilâh yoktur. Yalnız O’na dayandım. O, büyük arşın Rabbidir.',
   },
   {
     id: 'muhammed-dogruluk',
