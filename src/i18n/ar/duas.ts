@@ -15,12 +15,6 @@ export const duas = {
   textCount_few: '{{count, number}} نصوص',
   textCount_many: '{{count, number}} نصًا',
   textCount_other: '{{count, number}} نص',
-  verseCount_zero: 'لا آيات',
-  verseCount_one: 'آية واحدة',
-  verseCount_two: 'آيتان',
-  verseCount_few: '{{count, number}} آيات',
-  verseCount_many: '{{count, number}} آية',
-  verseCount_other: '{{count, number}} آية',
   names: { title: 'أسماء الله الحسنى', summary: 'تسعة وتسعون اسمًا' },
   search: {
     label: 'ابحث عن دعاء أو موضوع',

@@ -2,7 +2,7 @@ export const sources = {
   title: 'المصادر',
   sections: { credits: 'المراجع', narrations: 'الروايات' },
   linkFailed: 'تعذّر فتح الرابط. يمكنك كتابة هذا العنوان في المتصفح: {{url}}',
-  search: 'ابحث بموضوع أو كتاب أو رقم',
+  search: 'ابحث في الروايات',
   emptyMessage: 'جرّب اسم دعاء، أو كتابًا مثل «البخاري»، أو رقم الحديث.',
   narrationCount_zero: 'لا روايات',
   narrationCount_one: 'رواية واحدة',

@@ -1,14 +1,13 @@
 import { sources } from './sources';
 
 export const duas = {
-  sections: { topics: 'Konular', jawshan: 'Cevşen', favorites: 'Favoriler' },
+  sections: { topics: 'Konu', jawshan: 'Cevşen', favorites: 'Favori' },
   dailyLife: 'Günlük hayatta dualar',
   stepCount: '{{count, number}} adım',
   textCount: '{{count, number}} metin',
-  verseCount: '{{count, number}} âyet',
   names: { title: 'Esmâ-i Hüsnâ', summary: 'Allah’ın 99 güzel ismi' },
   search: {
-    label: 'Dua, konu veya kelime ara',
+    label: 'Dua veya konu ara',
     resultCount: '{{count, number}} sonuç',
     emptyTitle: 'Sonuç bulunamadı',
     emptyMessage: 'Duanın adını, ilk sözlerini ya da “yolculuk”, “borç” gibi bir konu yazmayı deneyin.',
@@ -41,7 +40,7 @@ export const duas = {
   jawshan: {
     title: 'Cevşen-i Kebîr',
     summary: '100 bab ve kapanış duası',
-    chapter: '{{chapter, number}}. bab',
+    chapter: '{{chapter, number}}.\u00A0bab',
     chapterRange: '{{from, number}}–{{to, number}}. bablar',
     shortRange: '{{from, number}}–{{to, number}}',
     closing: 'Kapanış duası',

@@ -2,7 +2,7 @@ export const sources = {
   title: 'Kaynaklar',
   sections: { credits: 'Eserler', narrations: 'Rivayetler' },
   linkFailed: 'Bağlantı açılamadı. Tarayıcınıza şu adresi yazabilirsiniz: {{url}}',
-  search: 'Konu, kitap veya numara ara',
+  search: 'Rivayetlerde ara',
   emptyMessage: 'Bir dua adı, “Buhârî” gibi bir kitap ya da hadis numarası yazmayı deneyin.',
   narrationCount: '{{count, number}} rivayet',
   gradeNote:
@@ -17,7 +17,7 @@ export const sources = {
     prayers: 'Nâfile namazlar ve kerâhat',
   },
   creditGroups: {
-    quran: 'Kur’ân-ı Kerîm',
+    quran: 'Kur’an-ı Kerîm',
     ours: 'Vird’in hazırladıkları',
     duas: 'Dualar ve hadisler',
     times: 'Vakitler ve ezan',
@@ -33,12 +33,12 @@ export const sources = {
     elmalili: {
       title: 'Meal: Elmalılı Hamdi Yazır',
       description:
-        'Kamu malı olan, sadeleştirilmemiş asıl metin. Açık Kuran derlemesindeki kopyadan alınmış, birkaç açık dizgi hatası tarafımızdan düzeltilmiştir. Kopyanın hatalı olduğunu belirlediğimiz âyetlerde Rowwad meali, kendi adıyla gösterilir.',
+        'Kamu malı olan, sadeleştirilmemiş asıl metin. Açık Kuran derlemesindeki kopyadan alınmış, birkaç açık dizgi hatası tarafımızdan düzeltilmiştir. Kopyanın hatalı olduğunu belirlediğimiz ayetlerde Rowwad meali, kendi adıyla gösterilir.',
     },
     rowwad: {
       title: 'Meal: Rowwad Tercüme Merkezi',
       description:
-        'QuranEnc’in yayımladığı günümüz Türkçesiyle meal. Birkaç açık dizgi hatası tarafımızdan düzeltilmiştir. Hatalı bulduğumuz sekiz âyette, Vird adıyla bir yapay zekâ çevirisi gösterilir.',
+        'QuranEnc’in yayımladığı günümüz Türkçesiyle meal. Birkaç açık dizgi hatası tarafımızdan düzeltilmiştir. Hatalı bulduğumuz sekiz ayette, Vird adıyla bir yapay zekâ çevirisi gösterilir.',
     },
     divisions: {
       title: 'Sayfa, cüz ve hizipler',
@@ -52,7 +52,7 @@ export const sources = {
     modelTexts: {
       title: 'Yapay zekâ ile yazılanlar',
       description:
-        'Başlıklar, notlar, Esmâ-i Hüsnâ’nın anlamları ve nâfile namaz tarifleri de bir modelle yazılmıştır. Meallerdeki hatalı âyetleri de bir model belirlemiştir; gözden kaçanlar olabilir.',
+        'Başlıklar, notlar, Esmâ-i Hüsnâ’nın anlamları ve nâfile namaz tarifleri de bir modelle yazılmıştır. Meallerdeki hatalı ayetleri yine bir model belirlemiştir; gözden kaçanlar olabilir.',
     },
     readings: {
       title: 'Okunuşlar',

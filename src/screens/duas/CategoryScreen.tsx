@@ -82,7 +82,7 @@ interface ItemRowProps {
 }
 
 function ItemRow({ item, number, categoryId }: ItemRowProps) {
-  const { t } = useTranslation('duas');
+  const { t } = useTranslation('quran');
   const { language } = useFormat();
   const navigation = useNavigation();
   if ('dua' in item)

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { createSearchKey } from '../../domain/duas/search';
 import type { Dua, DuaCategoryId } from '../../domain/duas/types';
 import { useFormat } from '../../i18n/useFormat';
 import { TextRow, type TextRowProps } from './TextRow';
@@ -9,7 +10,12 @@ interface DuaRowProps extends Pick<TextRowProps, 'number' | 'count' | 'control'>
   categoryId?: DuaCategoryId;
 }
 
-/** Turkish readers know a dua by its first words. Arabic titles often are those words, so Arabic shows the source. */
+/** Turkish readers know a dua by its first words. Where the title already is those words, the meaning says more. */
+function getTurkishPreview({ title, reading, meaning }: Dua): string {
+  return createSearchKey(reading).joined.startsWith(createSearchKey(title).joined) ? meaning : reading;
+}
+
+/** An Arabic title is usually the dua's first words, so the Arabic row previews the source. */
 export function DuaRow({ dua, categoryId, ...rowProps }: DuaRowProps) {
   const isArabic = useFormat().language === 'ar';
   const navigation = useNavigation();
@@ -17,7 +23,7 @@ export function DuaRow({ dua, categoryId, ...rowProps }: DuaRowProps) {
     <TextRow
       {...rowProps}
       title={isArabic ? dua.arabicTitle : dua.title}
-      preview={isArabic ? dua.arabicSource : dua.reading}
+      preview={isArabic ? dua.arabicSource : getTurkishPreview(dua)}
       onPress={() => navigation.navigate('Dua', { id: dua.id, category: categoryId })}
     />
   );

@@ -9,7 +9,7 @@ export function GroupHeading({ title }: { title: string }) {
   return (
     <View style={styles.heading}>
       <Star size={14} stroke={mark} fill={mark} />
-      <Text role="heading" variant="heading" tone="mark" style={styles.title}>
+      <Text role="heading" variant="heading" maxScale={1.4} tone="mark" style={styles.title}>
         {title}
       </Text>
       <View style={[styles.rule, { backgroundColor: mark }]} />

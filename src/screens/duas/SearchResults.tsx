@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { searchDuas } from '../../content/duas';
@@ -8,6 +8,7 @@ import type { Dua } from '../../domain/duas/types';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
+import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import { ListAd } from '../shared/ListAd';
 import { DuaRow } from './DuaRow';
 import { listStyles } from './listStyles';
@@ -21,11 +22,10 @@ function renderDua({ item }: { item: Dua }) {
 /** The topics whose titles match `query`, then the matching duas. */
 export const SearchResults = memo(function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation('duas');
-  const listRef = useRef<FlashListRef<Dua>>(null);
+  const listRef = useScrollToTopOnChange<Dua>(query);
   const topics = filterByQuery(useTopics(), query, ({ title }) => createSearchKey(title));
   const duas = useMemo(() => searchDuas(query), [query]);
   const resultCount = topics.length + duas.length;
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   const header =
     resultCount === 0 ? (

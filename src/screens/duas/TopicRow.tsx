@@ -3,17 +3,13 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/context';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import type { Topic } from './useTopics';
-
-// Above this system text size, the title needs the whole row.
-const MAX_CALLIGRAPHY_FONT_SCALE = 1.3;
 
 export function TopicRow({ topic }: { topic: Topic }) {
   const { language } = useFormat();
-  const { fontScale } = useTheme();
-  const showsCalligraphy =
-    topic.calligraphy !== undefined && language === 'tr' && fontScale <= MAX_CALLIGRAPHY_FONT_SCALE;
+  const isNarrow = useIsNarrowLayout();
+  const showsCalligraphy = topic.calligraphy !== undefined && language === 'tr' && !isNarrow;
   return (
     <Row
       title={topic.title}

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { NarrationEntry } from '../../content/sources';
 import { useFormat } from '../../i18n/useFormat';
 import { ArabicText } from '../../ui/ArabicText';
-import { Divider } from '../../ui/Divider';
+import { CardListItem } from '../../ui/CardListItem';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/context';
-import { RADIUS } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/context';
 import { Touchable } from '../../ui/Touchable';
 import { NarrationCitation } from '../shared/NarrationCitation';
 
@@ -19,15 +18,11 @@ interface NarrationEntryRowProps {
 }
 
 export const NarrationEntryRow = memo(function NarrationEntryRow({ entry, isLast }: NarrationEntryRowProps) {
-  const { palette } = useTheme();
+  const { soft } = useColors();
   const navigation = useNavigation();
   const { duaId } = entry;
   return (
-    <View
-      testID="narration"
-      style={[styles.row, isLast && styles.lastRow, { backgroundColor: palette.card }]}
-    >
-      <Divider />
+    <CardListItem isFirst={false} isLast={isLast}>
       {duaId === undefined ? (
         <View style={styles.content}>
           <EntryDetails entry={entry} />
@@ -35,17 +30,17 @@ export const NarrationEntryRow = memo(function NarrationEntryRow({ entry, isLast
       ) : (
         <Touchable onPress={() => navigation.navigate('Dua', { id: duaId })} style={styles.content}>
           <EntryDetails entry={entry} />
-          <Icon name="chevron-right" color={palette.softInk} />
+          <Icon name="chevron-right" color={soft} />
         </Touchable>
       )}
-    </View>
+    </CardListItem>
   );
 });
 
 function EntryDetails({ entry: { title, text, citation, narration } }: { entry: NarrationEntry }) {
   const { language } = useFormat();
   return (
-    <View style={styles.details}>
+    <View testID="narration" style={styles.details}>
       {title && (
         <Text variant="heading" size={14} maxScale={1.5}>
           {title[language]}
@@ -63,8 +58,6 @@ function EntryDetails({ entry: { title, text, citation, narration } }: { entry: 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 16 },
-  lastRow: { paddingBottom: 4, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 12 },
   details: { flex: 1, gap: 4 },
 });

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listNarrationSections, type NarrationSectionId } from '../../content/sources';
@@ -7,6 +7,7 @@ import { cleanText } from '../../domain/text/normalize';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
+import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import { NarrationEntryRow } from './NarrationEntryRow';
 import { type EntryRow, listNarrationRows, type SectionRow } from './narrationRows';
 import { NarrationSectionRow } from './NarrationSectionRow';
@@ -14,16 +15,15 @@ import { NarrationSectionRow } from './NarrationSectionRow';
 /** Every narration, in collapsible sections. It has no ad, because its rows hold the hadith's own text. */
 export function NarrationList() {
   const { t } = useTranslation('duas');
-  const listRef = useRef<FlashListRef<SectionRow | EntryRow>>(null);
   const [sections] = useState(listNarrationSections);
   const [input, setInput] = useState('');
   const [toggledIds, setToggledIds] = useState<NarrationSectionId[]>([]);
   const rows = listNarrationRows(sections, cleanText(input), toggledIds);
+  const listRef = useScrollToTopOnChange<SectionRow | EntryRow>(input);
 
   function handleInputChange(text: string): void {
     setInput(text);
     setToggledIds([]);
-    listRef.current?.scrollToTop({ animated: false });
   }
 
   function toggleSection(id: NarrationSectionId): void {
@@ -67,6 +67,6 @@ export function NarrationList() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: 16, paddingTop: 20, paddingBottom: 4 },
-  content: { paddingHorizontal: 16, paddingBottom: 20 },
-  note: { paddingHorizontal: 8, paddingTop: 16 },
+  content: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 20 },
+  note: { paddingHorizontal: 8 },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NarrationSectionId } from '../../content/sources';
+import { CardListItem } from '../../ui/CardListItem';
 import { Icon, type IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/context';
-import { RADIUS } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/context';
 import { Touchable } from '../../ui/Touchable';
 import type { SectionRow } from './narrationRows';
 
@@ -22,37 +22,26 @@ const SECTION_ICONS: Record<NarrationSectionId, IconName> = {
 /** The top of a section's card. The entry rows continue the card while it is expanded. */
 export function NarrationSectionRow({ row, onPress }: { row: SectionRow; onPress(): void }) {
   const { t } = useTranslation('duas');
-  const { palette } = useTheme();
+  const { soft } = useColors();
   return (
-    <Touchable
-      aria-expanded={row.isExpanded}
-      onPress={onPress}
-      style={[styles.row, row.isExpanded && styles.expanded, { backgroundColor: palette.card }]}
-    >
-      <IconTile name={SECTION_ICONS[row.key]} />
-      <View style={styles.titles}>
-        <Text variant="heading" maxScale={1.4}>
-          {t(`sources.narrationSections.${row.key}`)}
-        </Text>
-        <Text variant="caption" maxScale={1.4} tone="soft">
-          {t('sources.narrationCount', { count: row.entryCount })}
-        </Text>
-      </View>
-      <Icon name={row.isExpanded ? 'chevron-up' : 'chevron-down'} color={palette.softInk} />
-    </Touchable>
+    <CardListItem isFirst isLast={!row.isExpanded}>
+      <Touchable aria-expanded={row.isExpanded} onPress={onPress} style={styles.row}>
+        <IconTile name={SECTION_ICONS[row.key]} />
+        <View style={styles.titles}>
+          <Text variant="heading" maxScale={1.4}>
+            {t(`sources.narrationSections.${row.key}`)}
+          </Text>
+          <Text variant="caption" maxScale={1.4} tone="soft">
+            {t('sources.narrationCount', { count: row.entryCount })}
+          </Text>
+        </View>
+        <Icon name={row.isExpanded ? 'chevron-up' : 'chevron-down'} color={soft} />
+      </Touchable>
+    </CardListItem>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginTop: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    borderRadius: RADIUS.card,
-  },
-  expanded: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   titles: { flex: 1 },
 });

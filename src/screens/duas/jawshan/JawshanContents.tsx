@@ -28,24 +28,13 @@ import { useJawshanLabels } from './useJawshanLabels';
 /** The Jawshan's pages, under a card that resumes reading. */
 export function JawshanContents() {
   const { language } = useFormat();
-  const { mark } = useColors();
-  const navigation = useNavigation();
-  const { formatPage } = useJawshanLabels();
   const savedChapter = useAppSelector(selectJawshanChapter);
   return (
     <ScrollContent contentContainerStyle={listStyles.content}>
       <ResumeReadingCard chapter={savedChapter} />
       <DividedList>
         {listPageNumbers().map((pageNumber) => (
-          <Row
-            key={pageNumber}
-            title={formatPage(pageNumber)}
-            leading={<StarNumber value={pageNumber} />}
-            trailing={
-              pageNumber === getPageNumber(savedChapter) ? <Icon name="bookmark" color={mark} /> : undefined
-            }
-            onPress={() => navigation.navigate('Jawshan', { chapter: getFirstChapter(pageNumber) })}
-          />
+          <PageRow key={pageNumber} pageNumber={pageNumber} savedChapter={savedChapter} />
         ))}
       </DividedList>
       <Text variant="caption" tone="soft">
@@ -53,6 +42,24 @@ export function JawshanContents() {
       </Text>
       <ListAd />
     </ScrollContent>
+  );
+}
+
+/** The page that holds `savedChapter` opens at that chapter; any other opens at its first. */
+function PageRow({ pageNumber, savedChapter }: { pageNumber: number; savedChapter: number }) {
+  const { mark } = useColors();
+  const navigation = useNavigation();
+  const { formatPage } = useJawshanLabels();
+  const isCurrent = pageNumber === getPageNumber(savedChapter);
+  return (
+    <Row
+      title={formatPage(pageNumber)}
+      leading={<StarNumber value={pageNumber} />}
+      trailing={isCurrent ? <Icon name="bookmark" color={mark} /> : undefined}
+      onPress={() =>
+        navigation.navigate('Jawshan', isCurrent ? undefined : { chapter: getFirstChapter(pageNumber) })
+      }
+    />
   );
 }
 
@@ -75,7 +82,7 @@ function ResumeReadingCard({ chapter }: { chapter: number }) {
           {hasStarted ? t('jawshan.resume', { chapter: formatChapter(chapter) }) : t('jawshan.summary')}
         </Text>
       </View>
-      <View style={[styles.playButton, { backgroundColor: colors.action }]}>
+      <View style={[styles.emblem, { backgroundColor: colors.action }]}>
         <Icon name="book-open-page-variant" size={24} color={colors.onAction} />
       </View>
     </Touchable>
@@ -92,7 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   details: { flex: 1, gap: 8 },
-  playButton: {
+  emblem: {
     alignItems: 'center',
     justifyContent: 'center',
     width: 52,

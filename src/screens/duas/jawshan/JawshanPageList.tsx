@@ -1,9 +1,10 @@
 import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getJawshanInfo, getJawshanPage } from '../../../content/jawshan';
 import { getPageNumber } from '../../../domain/jawshan/pages';
 import { getVisibleLayers, type JawshanRow, listPageRows } from '../../../domain/jawshan/rows';
+import type { Layers } from '../../../domain/settings';
 import { saveJawshanChapter } from '../../../state/duas/jawshanPosition';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectLayers } from '../../../state/settings';
@@ -11,34 +12,83 @@ import { ChapterHeading } from './ChapterHeading';
 import { JawshanLineRow } from './JawshanLineRow';
 import { PageFooter } from './PageFooter';
 
-// The threshold ignores a sliver of the previous chapter above a heading.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 150 };
+const DRAW_DISTANCE = 150;
+// The threshold excludes a row of which only the bottom edge is visible.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 150 };
 
 interface JawshanPageListProps {
-  /** The list shows this chapter's page, scrolled to the chapter. Remount the list to change it. */
+  /** The list shows this chapter's page, scrolled to the chapter. Read on mount only. */
   startChapter: number;
   onJump(chapter: number): void;
 }
 
-/** One page of the Jawshan. It saves the topmost visible chapter as the reading position. */
+/** One page of the Jawshan. It saves the visible chapter as the reading position. */
 export function JawshanPageList({ startChapter, onJump }: JawshanPageListProps) {
   const dispatch = useAppDispatch();
   const layers = getVisibleLayers(useAppSelector(selectLayers), getJawshanInfo());
   const scale = useAppSelector((state) => state.settings.fontScale);
   const pageNumber = getPageNumber(startChapter);
   const rows = useMemo(() => listPageRows(getJawshanPage(pageNumber)), [pageNumber]);
-  const startIndex = rows.findIndex(({ chapter }) => chapter === startChapter);
+  const [topIndex, setTopIndex] = useState(() => rows.findIndex(({ chapter }) => chapter === startChapter));
 
   // A layout effect, so that the top bar never shows the previous position.
   useLayoutEffect(() => dispatch(saveJawshanChapter(startChapter)), [dispatch, startChapter]);
 
-  function saveTopmostChapter({
-    viewableItems: [topmost],
-  }: {
-    viewableItems: ViewToken<JawshanRow>[];
-  }): void {
-    if (topmost) dispatch(saveJawshanChapter(topmost.item.chapter));
-  }
+  const trackPosition = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<JawshanRow>[] }) => {
+      const topRow = viewableItems[0]?.item;
+      if (!topRow) return;
+      setTopIndex(rows.indexOf(topRow));
+      // A page's last chapter can be too short to reach the top, so its last row selects it.
+      const lastRow = viewableItems.find(({ index }) => index === rows.length - 1)?.item;
+      dispatch(saveJawshanChapter((lastRow ?? topRow).chapter));
+    },
+    [dispatch, rows],
+  );
+
+  // `layers` and `scale` invalidate every measured height, so the list remounts at `topIndex`.
+  return (
+    <RowList
+      key={JSON.stringify([layers, scale])}
+      pageNumber={pageNumber}
+      rows={rows}
+      topIndex={topIndex}
+      layers={layers}
+      scale={scale}
+      onViewableItemsChanged={trackPosition}
+      onJump={onJump}
+    />
+  );
+}
+
+interface RowListProps {
+  pageNumber: number;
+  rows: JawshanRow[];
+  /** Read on mount only. */
+  topIndex: number;
+  layers: Layers;
+  scale: number;
+  onViewableItemsChanged(info: { viewableItems: ViewToken<JawshanRow>[] }): void;
+  onJump(chapter: number): void;
+}
+
+function RowList({
+  pageNumber,
+  rows,
+  topIndex,
+  layers,
+  scale,
+  onViewableItemsChanged,
+  onJump,
+}: RowListProps) {
+  const [initialIndex] = useState(topIndex);
+
+  // FlashList estimates heights by item type. Rows overlap if the estimate for those above
+  // `initialScrollIndex` changes during the first layout, so they have a type of their own.
+  const getRowType = useCallback(
+    (row: JawshanRow, index: number) => (index < initialIndex ? 'above' : row.kind),
+    [initialIndex],
+  );
 
   const renderRow = useCallback(
     ({ item }: { item: JawshanRow }) =>
@@ -56,11 +106,12 @@ export function JawshanPageList({ startChapter, onJump }: JawshanPageListProps) 
       tabIndex={0}
       data={rows}
       keyExtractor={(_row, index) => String(index)}
-      getItemType={({ kind }) => kind}
+      getItemType={getRowType}
       renderItem={renderRow}
-      initialScrollIndex={startIndex > 0 ? startIndex : undefined}
+      drawDistance={DRAW_DISTANCE}
+      initialScrollIndex={initialIndex}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={saveTopmostChapter}
+      onViewableItemsChanged={onViewableItemsChanged}
       ListFooterComponent={<PageFooter pageNumber={pageNumber} onJump={onJump} />}
       contentContainerStyle={styles.content}
     />
