@@ -67,8 +67,8 @@ export const prayer = {
       iftar: 'İftara kalan',
       suhoor: 'Sahurun bitmesine kalan',
     },
-    duration: { minutes: '{{minutes, number}} dk', hours: '{{hours, number}} sa {{minutes, number}} dk' },
-    kerahat: 'Kerahat vakti',
+    tomorrow: 'Yarın imsak {{time}}',
+    kerahat: 'Şu an kerahat vakti',
     greeting: 'Selâmün aleyküm',
     mute: 'Ezanı sessize al',
     unmute: 'Ezanın sesini aç',
@@ -129,8 +129,8 @@ export const prayer = {
     asr: 'İkindi vakti',
     asrRules: { standard: 'Asr-ı evvel', hanafi: 'Asr-ı sânî' },
     asrHints: {
-      standard: 'Gölge, cismin bir katı uzayınca. Diyanet takvimi ve çoğunluk bunu esas alır.',
-      hanafi: 'Gölge, cismin iki katı uzayınca. İmam Ebû Hanîfe’nin görüşüdür.',
+      standard: 'Gölge, cismin boyu kadar uzayınca. Diyanet takvimi ve çoğunluk bunu esas alır.',
+      hanafi: 'Gölge, cismin boyunun iki katı kadar uzayınca. İmam Ebû Hanîfe’nin görüşüdür.',
     },
     notOfficial: 'Bu seçimle vakitler telefonda hesaplanır ve Diyanet takviminden ayrılır.',
     restoreOfficial: 'Diyanet takvimine dön',
@@ -166,10 +166,11 @@ export const prayer = {
     skip: 'Şimdilik atla',
     next: 'Devam',
     finish: 'Vird’e başla',
+    features: { dhikr: 'Zikir', quran: 'Kur’an', duas: 'Dualar', times: 'Vakitler' },
     chooseFromList: 'Listeden seç',
     language: {
       title: 'Vird’e hoş geldiniz',
-      message: 'Zikriniz, Kur’an’ınız, dualarınız ve namaz vakitleriniz bir arada.',
+      message: 'Hesap gerekmez, internetsiz de çalışır.',
     },
     theme: {
       title: 'Size uyan görünümü seçin',
@@ -177,8 +178,7 @@ export const prayer = {
     },
     location: {
       title: 'Vakitler nereye göre olsun?',
-      message:
-        'Koordinatlarınız telefonunuzdan çıkmaz; yalnızca vakitleri ve kıbleyi bulmak için kullanılır.',
+      message: 'Koordinatlarınız telefonunuzdan çıkmaz.',
     },
     notifications: { title: 'Vakti kaçırmayın', message: 'Vakit girdiğinde Vird size haber versin.' },
   },

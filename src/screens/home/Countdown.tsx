@@ -1,32 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MS_PER_MINUTE } from '../../domain/dates';
-import { type DayOverview, splitDuration } from '../../domain/prayer/countdown';
+import type { DayOverview } from '../../domain/prayer/countdown';
 import type { PrayerTime } from '../../domain/prayer/timeline';
+import { formatPrayerTime } from '../../i18n/prayerFormat';
+import { formatDuration } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
 import { TickingDigits } from '../shared/TickingDigits';
 
-interface CountdownProps extends Pick<DayOverview, 'fastingTime' | 'isKerahat'> {
+interface CountdownProps extends Pick<DayOverview, 'day' | 'fastingTime' | 'isKerahat'> {
   next: PrayerTime;
   /** Changes once a minute. */
   now: number;
 }
 
 /** Counts down to the next time. In Ramadan it counts to iftar or suhoor, with the next time below. */
-export function Countdown({ next, fastingTime, isKerahat, now }: CountdownProps) {
+export function Countdown({ day, next, fastingTime, isKerahat, now }: CountdownProps) {
   const { t } = useTranslation('prayer');
-  const { joinDetails } = useFormat();
-
-  function formatTimeLeft(timestamp: number): string {
-    const { hours, minutes } = splitDuration(Math.ceil((timestamp - now) / MS_PER_MINUTE) * MS_PER_MINUTE);
-    return t(hours > 0 ? 'home.duration.hours' : 'home.duration.minutes', { hours, minutes });
-  }
+  const { language, joinDetails } = useFormat();
+  const formatTimeLeft = (timestamp: number) => formatDuration(timestamp - now, language);
 
   const { timestamp } = fastingTime ?? next;
   const title = t(`home.until.${fastingTime?.kind ?? next.name}`);
   const details = joinDetails(
     timestamp !== next.timestamp && `${t(`home.until.${next.name}`)} ${formatTimeLeft(next.timestamp)}`,
+    next.date > day.date && t('home.tomorrow', { time: formatPrayerTime(next.time, language) }),
     isKerahat && t('home.kerahat'),
   );
   return (
@@ -36,7 +34,7 @@ export function Countdown({ next, fastingTime, isKerahat, now }: CountdownProps)
       aria-label={joinDetails(`${title} ${formatTimeLeft(timestamp)}`, details)}
       style={styles.countdown}
     >
-      <Text tone="soft" maxScale={1.3} centered style={styles.title}>
+      <Text tone="soft" maxScale={1.2} centered style={styles.title}>
         {title}
       </Text>
       <TickingDigits timestamp={timestamp} />

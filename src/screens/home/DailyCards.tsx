@@ -99,7 +99,7 @@ function DailyCard({ text, shareLabel, link, footer, testID }: DailyCardProps) {
       <ArabicText passages={text.passages} size={24} centered />
       {(language === 'tr' || isMeaningLayerOn) && (
         <View style={styles.meaning}>
-          <Text size={14.5} direction="ltr" accessibilityLanguage="tr" centered>
+          <Text size={14.5} maxScale={1.7} direction="ltr" accessibilityLanguage="tr" centered>
             {text.meaning}
           </Text>
           <Text variant="caption" size={11.5} tone="soft" centered>

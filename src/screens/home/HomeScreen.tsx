@@ -5,12 +5,10 @@ import { ScrollingSheet } from '../../ui/ScrollingSheet';
 import { ScreenFrame } from '../../ui/Sheet';
 import { DueReviewsCard } from '../memorisation/DueReviewsCard';
 import { PermissionBanner } from '../reminders/PermissionBanner';
-import { ResumeCard } from '../shared/ResumeCard';
 import { DailyCards } from './DailyCards';
 import { HomeHeader } from './HomeHeader';
-import { SequenceCard } from './SequenceCard';
+import { PrimaryCards } from './PrimaryCards';
 import { Shortcuts } from './Shortcuts';
-import { TimesCard } from './TimesCard';
 import { TimeZoneBanner } from './TimeZoneBanner';
 
 /** Each part reads the clock and the store by itself, so this component does not render again. */
@@ -21,9 +19,7 @@ export function HomeScreen() {
     <ScreenFrame>
       <ScrollingSheet ref={scrollRef} header={<HomeHeader />}>
         <TimeZoneBanner />
-        <TimesCard />
-        <SequenceCard />
-        <ResumeCard />
+        <PrimaryCards />
         <Shortcuts />
         <PermissionBanner />
         <DueReviewsCard />

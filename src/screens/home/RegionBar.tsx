@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
@@ -25,6 +26,7 @@ export function RegionBar({ date, hijriDate }: { date: IsoDate; hijriDate: Hijri
   const { language, formatDate, joinDetails } = useFormat();
   const navigation = useNavigation();
   const region = useAppSelector(selectRegion);
+  const isNarrow = useIsNarrowLayout();
   const dates = [formatDate(date, { withWeekday: true }), formatHijriDate(hijriDate, language)];
   return (
     <View style={styles.bar}>
@@ -39,7 +41,7 @@ export function RegionBar({ date, hijriDate }: { date: IsoDate; hijriDate: Hijri
             {region ? formatRegionName(region, language) : t('picker.title')}
           </Text>
           <Text variant="caption" tone="soft" maxScale={1.3}>
-            {joinDetails(...dates.map(preventLineBreaks))}
+            {isNarrow ? dates.join('\n') : joinDetails(...dates.map(preventLineBreaks))}
           </Text>
         </View>
       </Touchable>

@@ -1,8 +1,9 @@
-import { type IsoDate, toLocalDate } from '../../domain/dates';
+import type { IsoDate } from '../../domain/dates';
 import type { HijriDate } from '../../domain/hijri/calendar';
 import { getCurrentHijriDate, getCurrentOccasion, type Occasion } from '../../domain/hijri/current';
 import { toZonedDate } from '../../domain/prayer/timeZone';
-import type { PrayerDay } from '../../domain/prayer/types';
+import { useServices } from '../../services/context';
+import { getSupportedTimeZone } from '../../services/deviceTimeZone';
 import { useAppSelector } from '../../state/hooks';
 import { selectNearbyDays, selectRegion } from '../../state/prayer/selectors';
 
@@ -12,18 +13,14 @@ interface CurrentDates {
   occasion: Occasion | null;
 }
 
-function getDates(days: readonly PrayerDay[], tz: string, now: number): CurrentDates {
+/** The dates in the region, or on the device while no region is set. */
+export function useCurrentDates(now: number): CurrentDates {
+  const { clock } = useServices();
+  const tz = useAppSelector(selectRegion)?.tz ?? getSupportedTimeZone(clock);
+  const days = useAppSelector((state) => selectNearbyDays(state, now));
   return {
     date: toZonedDate(now, tz),
     hijriDate: getCurrentHijriDate(days, tz, now),
     occasion: getCurrentOccasion(days, tz, now),
   };
-}
-
-/** The dates in the region, or on the device while no region is set. */
-export function useCurrentDates(now: number): CurrentDates {
-  const region = useAppSelector(selectRegion);
-  const days = useAppSelector((state) => selectNearbyDays(state, now));
-  // Hermes may reject the name of the device's zone, so the device's date is evaluated as a UTC date.
-  return region ? getDates(days, region.tz, now) : getDates(days, 'UTC', Date.parse(toLocalDate(now)));
 }

@@ -5,10 +5,12 @@ import { settingsChanged } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { NotificationOptIn } from '../reminders/NotificationOptIn';
+import { usePermissionStatus } from '../reminders/usePermissionStatus';
 import type { ScreenProps } from '../routes';
 import { parseLinkId } from '../routeTypes';
-import { AccentChoice, LanguageChoice, ThemeChoice } from '../shared/AppearanceChoices';
+import { AccentChoice, ThemeChoice } from '../shared/AppearanceChoices';
 import { NotFoundScreen } from '../shared/NotFoundScreen';
+import { LanguageStep } from './LanguageStep';
 import { LocationStep } from './LocationStep';
 import { StepLayout } from './StepLayout';
 
@@ -29,6 +31,11 @@ export function OnboardingScreen({ navigation, route: { params } }: ScreenProps<
   const nextStep = STEPS[stepIndex + 1];
   if (!step) return <NotFoundScreen />;
 
+  function openStep(name: string): void {
+    // A double tap must not push the step twice.
+    if (navigation.isFocused()) navigation.push('Onboarding', { step: name });
+  }
+
   function finishOnboarding(): void {
     dispatch(settingsChanged({ onboardingComplete: true }));
     navigation.reset({ routes: [{ name: 'Tabs' }] });
@@ -48,10 +55,10 @@ export function OnboardingScreen({ navigation, route: { params } }: ScreenProps<
           <Button
             variant={isUnanswered ? 'secondary' : 'primary'}
             label={t(isUnanswered ? 'skip' : 'next')}
-            onPress={() => navigation.push('Onboarding', { step: nextStep.name })}
+            onPress={() => openStep(nextStep.name)}
           />
         ) : (
-          <Button label={t('finish')} onPress={finishOnboarding} />
+          <FinishButton onPress={finishOnboarding} />
         )
       }
     >
@@ -60,12 +67,16 @@ export function OnboardingScreen({ navigation, route: { params } }: ScreenProps<
   );
 }
 
-function LanguageStep() {
-  const { t } = useTranslation('settings');
+/** Secondary while the step's own permission button is the main action. */
+function FinishButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation('prayer');
+  const { status } = usePermissionStatus();
   return (
-    <Card title={t('language')}>
-      <LanguageChoice />
-    </Card>
+    <Button
+      variant={status === 'granted' ? 'primary' : 'secondary'}
+      label={t('onboarding.finish')}
+      onPress={onPress}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Skyline } from '../../ui/Skyline';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, useTheme } from '../../ui/theme/context';
 import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { Emblem } from './Emblem';
 
 interface StepLayoutProps {
@@ -39,6 +40,8 @@ export function StepLayout({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isNarrow = useIsNarrowLayout();
+  const hasRoomForEmblem = !(isCompact && isNarrow);
 
   const header = (
     <View>
@@ -51,9 +54,11 @@ export function StepLayout({
         </View>
         {headerAction}
       </View>
-      <View style={isCompact ? styles.compactHero : styles.hero}>
-        <Emblem icon={icon} size={isCompact ? 104 : 168} fraction={(stepIndex + 1) / stepCount} />
-      </View>
+      {hasRoomForEmblem && (
+        <View style={isCompact ? styles.compactHero : styles.hero}>
+          <Emblem icon={icon} size={isCompact ? 104 : 168} fraction={(stepIndex + 1) / stepCount} />
+        </View>
+      )}
     </View>
   );
   return (

@@ -11,7 +11,7 @@ import { formatRegionName } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../state/hooks';
 import { selectPrayerDays, selectRegion } from '../../state/prayer/selectors';
-import { Button } from '../../ui/Button';
+import { Pager } from '../../ui/Pager';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
@@ -54,16 +54,15 @@ function RegionMonths({ region }: { region: NamedRegion }) {
   const sources = [...new Set(days.map(({ source }) => source))];
 
   const toolbar = (
-    <View style={styles.toolbar}>
-      <Button
-        iconOnly
-        variant="secondary"
-        icon="chevron-left"
-        label={t('month.previous')}
-        disabled={!hasPreviousMonth}
-        onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
-      />
-      <View aria-live="polite" style={styles.month}>
+    <Pager
+      previous={{
+        label: t('month.previous'),
+        value: hasPreviousMonth ? getMonthStart(monthStart, -1) : undefined,
+      }}
+      next={{ label: t('month.next'), value: hasNextMonth ? getMonthStart(monthStart, 1) : undefined }}
+      onChange={setMonthStart}
+    >
+      <View aria-live="polite">
         <Text variant="heading" size={16} maxScale={1.3} centered>
           {formatMonth(monthStart, { withYear: true })}
         </Text>
@@ -71,15 +70,7 @@ function RegionMonths({ region }: { region: NamedRegion }) {
           {joinDetails(...sources.map((source) => t(`source.${source}`)))}
         </Text>
       </View>
-      <Button
-        iconOnly
-        variant="secondary"
-        icon="chevron-right"
-        label={t('month.next')}
-        disabled={!hasNextMonth}
-        onPress={() => setMonthStart(getMonthStart(monthStart, 1))}
-      />
-    </View>
+    </Pager>
   );
   return (
     <StackScreen title={t('month.title')} subtitle={formatRegionName(region, language)} toolbar={toolbar}>
@@ -148,8 +139,6 @@ function MonthTable({ region, days, today, marksComputedRows }: MonthTableProps)
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  month: { flex: 1 },
   header: { paddingHorizontal: 8, paddingTop: 12 },
   list: { paddingHorizontal: 8, paddingBottom: 20 },
   footer: { gap: 12, paddingTop: 8 },

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isTimeZoneSupported } from '../../domain/prayer/timeZone';
@@ -16,8 +17,10 @@ import { showToast } from '../../ui/toast';
 
 const PICKER_ROUTE_NAMES = ['RegionPicker', 'DistrictPicker'];
 
+type PickerListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
+
 /** The list layout that the pickers share. */
-export function PickerList<T>(listProps: FlashListProps<T>) {
+export function PickerList<T>(listProps: PickerListProps<T>) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -29,8 +32,17 @@ export function PickerList<T>(listProps: FlashListProps<T>) {
   );
 }
 
+interface RegionListProps extends Omit<PickerListProps<NamedRegion>, 'renderItem'> {
+  /** Set it where the screen's title already names the province. */
+  hidesParentName?: boolean;
+}
+
+function isProvinceCentre(region: NamedRegion): boolean {
+  return region.province === region.name.tr;
+}
+
 /** Pressing a row saves its region and closes the pickers. */
-export function RegionList(listProps: Omit<FlashListProps<NamedRegion>, 'renderItem'>) {
+export function RegionList({ hidesParentName, ...listProps }: RegionListProps) {
   const { t } = useTranslation('prayer');
   const { language, joinDetails } = useFormat();
   const colors = useColors();
@@ -56,9 +68,14 @@ export function RegionList(listProps: Omit<FlashListProps<NamedRegion>, 'renderI
       renderItem={({ item: region }) => (
         <Row
           testID="region-row"
+          icon={
+            region.kind === 'city' || isProvinceCentre(region) ? 'city-variant-outline' : 'map-marker-outline'
+          }
           title={region.name[language]}
           subtitle={joinDetails(
-            region.province === region.name.tr ? t('picker.provinceCentre') : region.parentName[language],
+            isProvinceCentre(region)
+              ? t('picker.provinceCentre')
+              : !hidesParentName && region.parentName[language],
             region.usesProvinceCalendar && t('picker.provinceCalendar'),
             region.id === selectedId && t('picker.selected'),
           )}

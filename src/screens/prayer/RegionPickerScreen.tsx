@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  listProvinces,
-  listSuggestedCities,
-  searchDistricts,
-  searchWorldCities,
-} from '../../content/regions';
+import { PLACE_SCOPES, type PlaceScope, searchPlaces } from '../../content/placeSearch';
+import { listProvinces, listSuggestedCities } from '../../content/regions';
+import { sortByName } from '../../domain/regions/sortByName';
+import type { NamedRegion } from '../../domain/regions/types';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/context';
 import { POSITION_FAILURES, type PositionFailure } from '../../services/location';
@@ -20,18 +18,16 @@ import { StackScreen } from '../../ui/StackScreen';
 import { StarNumber } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
+import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import type { ScreenProps } from '../routes';
 import { useLocateDevice } from '../shared/useLocateDevice';
 import { PickerList, RegionList } from './RegionList';
-
-const SCOPES = ['turkey', 'world'] as const;
-type Scope = (typeof SCOPES)[number];
 
 export function RegionPickerScreen({ navigation, route: { params } }: ScreenProps<'RegionPicker'>) {
   const { t } = useTranslation('prayer');
   const { clock } = useServices();
   const [failure, setFailure] = useState(POSITION_FAILURES.find((name) => name === params?.failure));
-  const [scope, setScope] = useState<Scope>(() =>
+  const [scope, setScope] = useState<PlaceScope>(() =>
     !failure && clock.getTimeZone() === 'Europe/Istanbul' ? 'turkey' : 'world',
   );
   const [typedQuery, setTypedQuery] = useState('');
@@ -58,7 +54,7 @@ export function RegionPickerScreen({ navigation, route: { params } }: ScreenProp
       {locateButton}
       <ChipGroup
         label={t('picker.scope')}
-        options={SCOPES.map((value) => ({ value, label: t(`picker.scopes.${value}`) }))}
+        options={PLACE_SCOPES.map((value) => ({ value, label: t(`picker.scopes.${value}`) }))}
         value={scope}
         onChange={setScope}
       />
@@ -93,7 +89,7 @@ function ProvinceList({ header }: { header: ReactElement }) {
   const navigation = useNavigation();
   return (
     <PickerList
-      data={listProvinces()}
+      data={sortByName(listProvinces(), language)}
       keyExtractor={({ code }) => code}
       ListHeaderComponent={header}
       renderItem={({ item: { code, name } }) => (
@@ -122,25 +118,21 @@ function CityList({ header }: { header: ReactElement }) {
   );
 }
 
-/** Searches both lists. The matches in `scope` come first. */
 function SearchResults({
   query,
   scope,
   emptyAction,
 }: {
   query: string;
-  scope: Scope;
+  scope: PlaceScope;
   emptyAction: ReactElement;
 }) {
   const { t } = useTranslation('prayer');
-  const regions = useMemo(() => {
-    const districts = searchDistricts(query);
-    const cities = searchWorldCities(query);
-    return scope === 'turkey' ? [...districts, ...cities] : [...cities, ...districts];
-  }, [query, scope]);
+  const regions = useMemo(() => searchPlaces(query, scope), [query, scope]);
+  const listRef = useScrollToTopOnChange<NamedRegion>(query);
   return (
     <RegionList
-      key={query}
+      ref={listRef}
       data={regions}
       ListEmptyComponent={
         <EmptyState

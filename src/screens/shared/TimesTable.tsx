@@ -7,42 +7,53 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useColors, useTheme } from '../../ui/theme/context';
 import { MAX_COLUMN_WIDTH, RADIUS } from '../../ui/theme/tokens';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 /** The window width that one column needs at the default text size, margins included. */
 const BASE_COLUMN_WIDTH = 47;
 const MAX_TEXT_SCALE = 1.4;
+const NARROW_TIMES_PER_LINE = 3;
 
 export interface TimesColumn {
   name: TimeName;
   label: string;
 }
 
-/** Text grows with the system size only while every column still fits. */
-function useMaxScale(columns: readonly TimesColumn[]): number {
+/** Text grows with the system size while the columns fit. With large text the times wrap onto a second line. */
+function useTableLayout(columns: readonly TimesColumn[]) {
   const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
-  return Math.min(MAX_TEXT_SCALE, width / (columns.length + 1) / BASE_COLUMN_WIDTH);
+  const timesPerLine = useIsNarrowLayout() ? Math.min(columns.length, NARROW_TIMES_PER_LINE) : columns.length;
+  return {
+    maxScale: Math.min(MAX_TEXT_SCALE, width / (timesPerLine + 1) / BASE_COLUMN_WIDTH),
+    timesStyle: [styles.times, { flex: timesPerLine }],
+    timeStyle: { flexGrow: 1, flexBasis: `${Math.floor(100 / timesPerLine)}%` as const },
+  };
 }
 
 /** Hidden from screen readers, because each row's label names its columns. */
 export function TimesTableHeader({ columns }: { columns: readonly TimesColumn[] }) {
   const { t } = useTranslation('prayer');
-  const maxScale = useMaxScale(columns);
+  const { maxScale, timesStyle, timeStyle } = useTableLayout(columns);
+  const textProps = {
+    variant: 'label',
+    size: 12,
+    tone: 'action',
+    maxScale,
+    numberOfLines: 1,
+    centered: true,
+  } as const;
   return (
     <View aria-hidden style={[styles.cells, styles.header]}>
-      {[t('table.date'), ...columns.map(({ label }) => label)].map((label) => (
-        <Text
-          key={label}
-          variant="label"
-          size={12}
-          tone="action"
-          maxScale={maxScale}
-          numberOfLines={1}
-          centered
-          style={styles.cell}
-        >
-          {label}
-        </Text>
-      ))}
+      <Text {...textProps} style={styles.dateCell}>
+        {t('table.date')}
+      </Text>
+      <View style={timesStyle}>
+        {columns.map(({ name, label }) => (
+          <Text key={name} {...textProps} style={timeStyle}>
+            {label}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -64,7 +75,7 @@ export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: 
   const { language, formatDate } = useFormat();
   const { palette } = useTheme();
   const colors = useColors();
-  const maxScale = useMaxScale(columns);
+  const { maxScale, timesStyle, timeStyle } = useTableLayout(columns);
   const tone = isToday ? 'onAction' : 'text';
   const noteTone = isToday ? 'onAction' : 'mark';
   const labelParts = [
@@ -82,7 +93,7 @@ export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: 
       style={[styles.row, { backgroundColor: isToday ? colors.action : palette.card }]}
     >
       <View style={styles.cells}>
-        <View style={styles.cell}>
+        <View style={styles.dateCell}>
           <Text variant="heading" tone={tone} maxScale={maxScale} centered>
             {title}
           </Text>
@@ -97,19 +108,21 @@ export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: 
             {subtitle}
           </Text>
         </View>
-        {columns.map(({ name }) => (
-          <Text
-            key={name}
-            variant={isToday ? 'label' : 'body'}
-            size={columns.length > 3 ? 13 : 16}
-            tone={tone}
-            maxScale={maxScale}
-            centered
-            style={styles.cell}
-          >
-            {formatPrayerTime(day[name], language)}
-          </Text>
-        ))}
+        <View style={timesStyle}>
+          {columns.map(({ name }) => (
+            <Text
+              key={name}
+              variant={isToday ? 'label' : 'body'}
+              size={columns.length > 3 ? 13 : 16}
+              tone={tone}
+              maxScale={maxScale}
+              centered
+              style={timeStyle}
+            >
+              {formatPrayerTime(day[name], language)}
+            </Text>
+          ))}
+        </View>
       </View>
       {note ? (
         <View style={styles.note}>
@@ -127,7 +140,8 @@ const styles = StyleSheet.create({
   header: { paddingVertical: 8, paddingEnd: 4 },
   row: { borderRadius: RADIUS.chip, marginBottom: 4, paddingVertical: 4, paddingEnd: 4 },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  cell: { flex: 1 },
+  dateCell: { flex: 1 },
+  times: { flexDirection: 'row', flexWrap: 'wrap' },
   subtitle: { marginTop: -4 },
   note: {
     flexDirection: 'row',

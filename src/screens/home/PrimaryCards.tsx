@@ -8,20 +8,33 @@ import { useFormat } from '../../i18n/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { IconTile, Row } from '../../ui/Row';
 import { MissingTimes } from '../shared/MissingTimes';
+import { ResumeCard } from '../shared/ResumeCard';
 import { useDayOverview } from '../shared/useDayOverview';
 import { useNow } from '../shared/useNow';
+import { SequenceCard } from './SequenceCard';
 
-/** Explains a missing countdown, or gives the fast's times in Ramadan. Otherwise renders nothing. */
-export function TimesCard() {
+/** The cards that must be visible without scrolling. */
+export function PrimaryCards() {
   const overview = useDayOverview(useNow());
   if (!overview?.next) {
+    // The explanation is tall, so the last dhikr goes above it.
     return (
-      <Card style={styles.missingTimes}>
-        <MissingTimes />
-      </Card>
+      <>
+        <ResumeCard />
+        <Card style={styles.missingTimes}>
+          <MissingTimes />
+        </Card>
+        <SequenceCard />
+      </>
     );
   }
-  return overview.fastingTime && <FastCard day={overview.fastingTime.day} />;
+  return (
+    <>
+      {overview.fastingTime && <FastCard day={overview.fastingTime.day} />}
+      <SequenceCard />
+      <ResumeCard />
+    </>
+  );
 }
 
 function FastCard({ day }: { day: PrayerDay }) {
