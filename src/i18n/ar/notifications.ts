@@ -120,7 +120,7 @@ export const notifications = {
   confirm: 'تم',
   timePicker: {
     title: 'اختر الوقت',
-    field: 'اكتب الوقت أو اختره من الحلقة',
+    field: 'اكتب الوقت أو اختره',
     unit: 'الجزء المحدد',
     units: { hour: 'الساعة', minute: 'الدقيقة' },
     halves: { first: 'صباحًا', second: 'مساءً' },
@@ -135,7 +135,7 @@ export const notifications = {
     title: 'الأذان وإشعارات الصلاة',
     summary: 'الصوت والتوقيت والتذكير لكل صلاة',
     sound: 'صوت الأذان',
-    soundOn: 'لا يُسمع والهاتف في الوضع الصامت',
+    soundOn: 'لا يُسمع في الوضع الصامت',
     soundOff: 'تصل إشعارات الصلاة بلا صوت',
     noRecording: 'ليس في هذا الإصدار تسجيل للأذان، فيُسمع صوت إشعارات الهاتف.',
     listen: 'الاستماع إلى الأذان',

@@ -73,7 +73,7 @@ export const notifications = {
     newTitle: { reminder: 'Yeni hatırlatıcı', routine: 'Yeni rutin' },
     editTitle: { reminder: 'Hatırlatıcıyı düzenle', routine: 'Rutini düzenle' },
     titleField: 'Başlık',
-    titleExample: { reminder: 'Örneğin: Cuma günü Kehf', routine: 'Örneğin: Sabah virdim' },
+    titleExample: { reminder: 'Örneğin: Kehf Sûresi', routine: 'Örneğin: Sabah virdim' },
     daysField: 'Günler',
     noDays: 'Gün seçilmedi',
     changeTime: 'Saati değiştir',
@@ -105,7 +105,7 @@ export const notifications = {
   confirm: 'Tamam',
   timePicker: {
     title: 'Saat seçin',
-    field: 'Saati yazın ya da halkadan seçin',
+    field: 'Saati yazın ya da seçin',
     unit: 'Seçilen bölüm',
     units: { hour: 'Saat', minute: 'Dakika' },
     halves: { first: 'Öğleden önce', second: 'Öğleden sonra' },
@@ -117,7 +117,7 @@ export const notifications = {
     },
   },
   adhan: {
-    title: 'Ezan ve vakit bildirimleri',
+    title: 'Ezan ve bildirimler',
     summary: 'Her vakit için ses, dakika ve hatırlatma',
     sound: 'Ezan sesi',
     soundOn: 'Telefon sessizdeyken çalmaz',

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DAY_PRESET_NAMES, DAY_PRESETS, findDayPreset, sortDays } from '../../domain/notifications/schedule';
 import { useFormat } from '../../i18n/useFormat';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
+import { RADIUS } from '../../ui/theme/tokens';
+
+// The narrowest window in which seven 44-point targets fit one row, using most of the card's padding.
+const SINGLE_ROW_MIN_WIDTH = 360;
 
 interface DaysFieldProps {
   days: readonly number[];
@@ -14,6 +18,7 @@ interface DaysFieldProps {
 export function DaysField({ days, hasError, onChange }: DaysFieldProps) {
   const { t } = useTranslation('notifications');
   const { formatWeekday } = useFormat();
+  const hasTwoRows = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH;
   const selectedPreset = findDayPreset(days);
 
   function toggleDay(day: number): void {
@@ -23,7 +28,7 @@ export function DaysField({ days, hasError, onChange }: DaysFieldProps) {
   return (
     <View role="group" aria-label={t('editor.daysField')} style={styles.field}>
       <Text variant="label">{t('editor.daysField')}</Text>
-      <View style={styles.days}>
+      <View style={hasTwoRows ? styles.rows : styles.singleRow}>
         {DAY_PRESETS.everyDay.map((day) => (
           <Chip
             key={day}
@@ -32,11 +37,11 @@ export function DaysField({ days, hasError, onChange }: DaysFieldProps) {
             aria-label={formatWeekday(day)}
             selected={days.includes(day)}
             onPress={() => toggleDay(day)}
-            style={styles.day}
+            style={[styles.day, hasTwoRows && styles.wideDay]}
           />
         ))}
       </View>
-      <View style={styles.presets}>
+      <View style={styles.rows}>
         {DAY_PRESET_NAMES.map((name) => (
           <Chip
             key={name}
@@ -59,9 +64,9 @@ export function DaysField({ days, hasError, onChange }: DaysFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: 8 },
-  // Seven 44-point targets fit one line from a screen width of 360 only by using the card's padding.
-  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2, marginHorizontal: -12 },
-  day: { paddingHorizontal: 2 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  preset: { flexGrow: 1 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  singleRow: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 320, gap: 2 },
+  day: { flexGrow: 1, paddingHorizontal: 0, borderRadius: RADIUS.chip },
+  wideDay: { flexBasis: '22%' },
+  preset: { flexGrow: 1, borderRadius: RADIUS.chip },
 });

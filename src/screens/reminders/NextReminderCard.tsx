@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reminder } from '../../domain/notifications/records';
 import { getNextOccurrence } from '../../domain/notifications/schedule';
+import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { AccentCard } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -12,7 +13,7 @@ import { useScheduleClock } from './useScheduleClock';
 /** Renders nothing if no record is enabled. */
 export function NextReminderCard({ records }: { records: readonly Reminder[] }) {
   const { t } = useTranslation('notifications');
-  const { formatDigits, joinDetails } = useFormat();
+  const { language, joinDetails } = useFormat();
   const { now, timeZone, formatDay, formatTimeLeft } = useScheduleClock();
   const [next] = useMemo(
     () =>
@@ -32,7 +33,7 @@ export function NextReminderCard({ records }: { records: readonly Reminder[] }) 
         <Text variant="figure" maxScale={1.1} numberOfLines={2}>
           {next.title}
         </Text>
-        <Text maxScale={1.3}>{`${formatDay(next.timestamp)} ${formatDigits(next.time)}`}</Text>
+        <Text maxScale={1.3}>{`${formatDay(next.timestamp)} ${formatPrayerTime(next.time, language)}`}</Text>
       </View>
       <Medallion icon="bell-ring-outline" />
     </AccentCard>

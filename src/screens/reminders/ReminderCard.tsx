@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDhikr } from '../../content/dhikr';
 import type { Reminder } from '../../domain/notifications/records';
 import { formatWeekdays } from '../../i18n/scheduleFormat';
+import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppDispatch } from '../../state/hooks';
 import { reminders } from '../../state/notifications/records';
@@ -15,7 +16,7 @@ import { Touchable } from '../../ui/Touchable';
 
 export function ReminderCard({ reminder }: { reminder: Reminder }) {
   const { t } = useTranslation('notifications');
-  const { language, formatDigits, joinDetails } = useFormat();
+  const { language, joinDetails } = useFormat();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { id, kind, title, time, days, enabled, item, steps } = reminder;
@@ -31,7 +32,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }) {
             tone={enabled ? 'action' : 'soft'}
             style={styles.time}
           >
-            {formatDigits(time)}
+            {formatPrayerTime(time, language)}
           </Text>
           <View style={styles.titles}>
             <Text variant="heading" tone={enabled ? 'text' : 'soft'}>

@@ -19,18 +19,17 @@ const HALF_DAYS = [
   { name: 'second', firstHour: 12 },
 ] as const;
 
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 interface DialOptionProps extends TouchableProps {
-  digits: string;
+  /** One value, or the two ends of a range. */
+  values: number[];
   isSelected: boolean;
 }
 
-function DialOption({ digits, isSelected, style, ...touchableProps }: DialOptionProps) {
-  const { formatDigits } = useFormat();
+function DialOption({ values, isSelected, style, ...touchableProps }: DialOptionProps) {
+  const { language, formatDigits } = useFormat();
   const colors = useColors();
+  // The Arabic zero is a dot, which reads as punctuation when it leads.
+  const digitCount = language === 'ar' ? 1 : 2;
   return (
     <Touchable
       {...touchableProps}
@@ -39,7 +38,7 @@ function DialOption({ digits, isSelected, style, ...touchableProps }: DialOption
       style={[styles.option, { backgroundColor: isSelected ? colors.action : colors.tint }, style]}
     >
       <Text variant="heading" maxScale={1.1} tone={isSelected ? 'onAction' : 'onTint'}>
-        {formatDigits(digits)}
+        {formatDigits(values.map((value) => String(value).padStart(digitCount, '0')).join('–'))}
       </Text>
     </Touchable>
   );
@@ -67,7 +66,7 @@ function Dial({ label, getBeadValue, value, onChange, children }: DialProps) {
           return (
             <DialOption
               key={index}
-              digits={padNumber(beadValue)}
+              values={[beadValue]}
               isSelected={beadValue === value}
               onPress={() => onChange(beadValue)}
               style={{ position: 'absolute', transform: [{ translateX: x }, { translateY: y }] }}
@@ -83,23 +82,36 @@ function Dial({ label, getBeadValue, value, onChange, children }: DialProps) {
   );
 }
 
-export function HourDial({ hour, onChange }: { hour: number; onChange(hour: number): void }) {
+interface HourDialProps {
+  hour: number;
+  onChange(hour: number): void;
+  /** Called after a bead is pressed, but not after the half of the day is changed. */
+  onComplete(): void;
+}
+
+export function HourDial({ hour, onChange, onComplete }: HourDialProps) {
   const { t } = useTranslation('notifications');
   const beadIndex = hour % BEAD_COUNT;
   const firstDialHour = hour - beadIndex;
+
+  function selectHour(selectedHour: number): void {
+    onChange(selectedHour);
+    onComplete();
+  }
+
   return (
     <Dial
       label={t('timePicker.units.hour')}
       getBeadValue={(index) => firstDialHour + index}
       value={hour}
-      onChange={onChange}
+      onChange={selectHour}
     >
       <View role="radiogroup" style={styles.halfDays}>
         {HALF_DAYS.map(({ name, firstHour }) => (
           <DialOption
             key={name}
             aria-label={t(`timePicker.halves.${name}`)}
-            digits={`${padNumber(firstHour)}–${firstHour + BEAD_COUNT - 1}`}
+            values={[firstHour, firstHour + BEAD_COUNT - 1]}
             isSelected={firstHour === firstDialHour}
             onPress={() => onChange(firstHour + beadIndex)}
           />

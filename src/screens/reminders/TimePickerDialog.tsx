@@ -8,6 +8,7 @@ import {
   type TimeError,
   type TimeOfDay,
 } from '../../domain/notifications/timeOfDay';
+import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
@@ -29,8 +30,8 @@ interface TimePickerDialogProps {
 /** The platform pickers follow the system's language and digits, not the app's. */
 export function TimePickerDialog({ initialTime, onSelect, onClose }: TimePickerDialogProps) {
   const { t } = useTranslation(['notifications', 'common']);
-  const { formatDigits } = useFormat();
-  const [text, setText] = useState(formatDigits(initialTime));
+  const { language } = useFormat();
+  const [text, setText] = useState(formatPrayerTime(initialTime, language));
   const [dialTime, setDialTime] = useState(splitTime(initialTime));
   const [unit, setUnit] = useState<keyof TimeOfDay>('hour');
   const [error, setError] = useState<TimeError | null>(null);
@@ -44,7 +45,7 @@ export function TimePickerDialog({ initialTime, onSelect, onClose }: TimePickerD
 
   function changeTime(changes: Partial<TimeOfDay>): void {
     Keyboard.dismiss();
-    changeText(formatDigits(joinTime({ ...dialTime, ...changes })));
+    changeText(formatPrayerTime(joinTime({ ...dialTime, ...changes }), language));
   }
 
   function submitTime(): void {
@@ -81,7 +82,11 @@ export function TimePickerDialog({ initialTime, onSelect, onClose }: TimePickerD
         onChange={setUnit}
       />
       {unit === 'hour' ? (
-        <HourDial hour={dialTime.hour} onChange={(hour) => changeTime({ hour })} />
+        <HourDial
+          hour={dialTime.hour}
+          onChange={(hour) => changeTime({ hour })}
+          onComplete={() => setUnit('minute')}
+        />
       ) : (
         <MinuteDial minute={dialTime.minute} onChange={(minute) => changeTime({ minute })} />
       )}

@@ -23,7 +23,7 @@ function getItemPath({ dhikrId, label }: DhikrRef): string {
 }
 
 export function createContentProvider(language: Language, region: NamedRegion | null): ContentProvider {
-  const t = i18n.getFixedT(language, ['notifications', 'prayer']);
+  const t = i18n.getFixedT(language, ['notifications', 'prayer', 'quran']);
   const { joinDetails } = FORMATTERS[language];
   const regionName = region && formatRegionName(region, language);
 
@@ -62,9 +62,10 @@ export function createContentProvider(language: Language, region: NamedRegion | 
         };
       }
       const verse = getDailyVerse(date);
+      const credit = t('quran:meaningCredit', { edition: t(`quran:editions.${verse.edition}`) });
       return {
         title: joinDetails(t('daily.verse'), verse.reference[language]),
-        body: verse[layer],
+        body: layer === 'arabic' ? verse.arabic : `${verse.meaning}\n${credit}`,
         path: `quran/${verse.surah}?ayah=${verse.ayah}`,
       };
     },

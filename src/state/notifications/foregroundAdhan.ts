@@ -23,7 +23,7 @@ export function subscribeToAdhan(
   const { adhanPlayer, clock, notificationScheduler } = services;
   let lastAnnouncedId: string | undefined;
 
-  /** Returns whether the app plays, or has played, this notification's adhan. */
+  /** Returns whether the app, instead of the system, is responsible for this notification's sound. */
   function announceOnce(notification: PlannedNotification): boolean {
     const { id, kind, channel, trigger } = notification;
     if (id === lastAnnouncedId) return true;
@@ -31,7 +31,8 @@ export function subscribeToAdhan(
     const now = clock.now();
     if (now - getTriggerTimestamp(trigger, now) > MAX_ADHAN_DELAY_MS) return false;
     lastAnnouncedId = id;
-    onAdhan(notification);
+    // A notification can arrive between muting and rescheduling.
+    if (!store.getState().settings.adhanMuted) onAdhan(notification);
     return true;
   }
 
