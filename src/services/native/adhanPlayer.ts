@@ -14,7 +14,8 @@ export function createAdhanPlayer(
 
   function play(asset: number, onEnd: () => void): Unsubscribe {
     stopCurrentPlayback?.();
-    const player = audio.createAudioPlayer(asset);
+    // iOS reports the volume keys to the counter only while the audio session stays active.
+    const player = audio.createAudioPlayer(asset, { keepAudioSessionActive: true });
     let hasStarted = false;
     let hasEnded = false;
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
