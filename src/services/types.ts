@@ -45,9 +45,14 @@ export interface Feedback {
   playClick(): void;
 }
 
+export type VolumeKeyPurpose = 'count' | 'stopPlayback';
+
 export interface VolumeKeys {
-  /** Takes over both keys until the result is called. A held key is one press. Only the newest subscriber is called. */
-  subscribe(onPress: () => void): Unsubscribe;
+  /**
+   * Takes over both keys until the result is called. A held key is one press. One subscriber is called:
+   * the one whose `purpose` is `stopPlayback`, or else the newest.
+   */
+  subscribe(onPress: () => void, purpose?: VolumeKeyPurpose): Unsubscribe;
 }
 
 /** Everything outside the app's own code. Each entry point builds one and passes it to `start`. */

@@ -1,18 +1,36 @@
-import type { Unsubscribe, VolumeKeys } from './types';
+import type { Unsubscribe, VolumeKeyPurpose, VolumeKeys } from './types';
+
+export type VolumeKeyCapture = (onPress: () => void, purpose: VolumeKeyPurpose) => Unsubscribe;
+
+interface Subscriber {
+  onPress(): void;
+  purpose: VolumeKeyPurpose;
+}
 
 /** Shares one platform capture between subscribers, so that a playing adhan takes the keys from the counter. */
-export function createVolumeKeys(startCapture: (onPress: () => void) => Unsubscribe): VolumeKeys {
-  let subscribers: (() => void)[] = [];
-  let stopCapture: Unsubscribe | undefined;
+export function createVolumeKeys(startCapture: VolumeKeyCapture): VolumeKeys {
+  let subscribers: Subscriber[] = [];
+  let capture: { purpose: VolumeKeyPurpose; stop: Unsubscribe } | undefined;
+
+  function findActiveSubscriber(): Subscriber | undefined {
+    return subscribers.find(({ purpose }) => purpose === 'stopPlayback') ?? subscribers.at(-1);
+  }
+
+  function updateCapture(): void {
+    const purpose = findActiveSubscriber()?.purpose;
+    if (purpose === capture?.purpose) return;
+    capture?.stop();
+    capture = purpose && { purpose, stop: startCapture(() => findActiveSubscriber()?.onPress(), purpose) };
+  }
+
   return {
-    subscribe(onPress) {
-      subscribers.push(onPress);
-      stopCapture ??= startCapture(() => subscribers.at(-1)?.());
+    subscribe(onPress, purpose = 'count') {
+      const subscriber = { onPress, purpose };
+      subscribers.push(subscriber);
+      updateCapture();
       return () => {
-        subscribers = subscribers.filter((subscriber) => subscriber !== onPress);
-        if (subscribers.length > 0) return;
-        stopCapture?.();
-        stopCapture = undefined;
+        subscribers = subscribers.filter((other) => other !== subscriber);
+        updateCapture();
       };
     },
   };

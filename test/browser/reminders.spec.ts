@@ -10,7 +10,7 @@ import { expect, test } from './support/test';
 const ROUTINE_FIELDS = { title: MONDAY_ROUTINE.title };
 const getRoutineHeading = (page) => page.getByRole('heading', { name: MONDAY_ROUTINE.title });
 const getTimeInput = (page) => page.getByLabel('Saati yazın ya da seçin');
-const openTimePicker = (page) => page.getByRole('button', { name: 'Saati değiştir' }).click();
+const openTimePicker = (page) => page.getByRole('button', { name: /^Saati değiştir/ }).click();
 
 async function typeTime(page, text) {
   await openTimePicker(page);
@@ -32,6 +32,7 @@ test('acceptance 9: a routine for 06:30 Monday arrives, and tapping it opens the
   await page.getByRole('dialog').getByRole('button', { name: 'Sübhânallah' }).first().click();
   await expect(page.getByTestId('next-occurrence')).toHaveText('11 Ocak Pazartesi · 3 gün 18 saat sonra');
   await getButton(page, 'Kaydet').click();
+  await expect(page.getByRole('switch', { name: MONDAY_ROUTINE.title })).toBeChecked();
   await waitForNotification(app, 'pending', ROUTINE_FIELDS);
 
   await app.reopenAt('2027-01-11T06:31+03:00');
@@ -114,6 +115,21 @@ test('deleting a reminder can be undone', async ({ page, app }) => {
   await expect(page.getByText('Virdinize bir vakit ayırın')).toBeVisible();
   await getButton(page, 'Geri al').click();
   await expect(page.getByRole('switch', { name: FRIDAY_REMINDER.title })).toBeChecked();
+});
+
+test('the list shows an edit after saving', async ({ page, app }) => {
+  await app.launch('/reminders', createNotificationSeed({ reminders: [FRIDAY_REMINDER, createReminder(1)] }));
+  await page.getByRole('button', { name: FRIDAY_REMINDER.title }).click();
+  await typeTime(page, '٠٦:٣٠');
+  await getButton(page, 'Kaydet').click();
+  await expect(page.getByRole('button', { name: `06:30 ${FRIDAY_REMINDER.title}` })).toBeInViewport();
+});
+
+test('a reminder’s switch cancels its notification', async ({ page, app }) => {
+  await app.launch('/reminders', createNotificationSeed({ reminders: [FRIDAY_REMINDER] }));
+  const notification = await waitForNotification(app, 'pending', { kind: 'reminder' });
+  await page.getByRole('switch', { name: FRIDAY_REMINDER.title }).click();
+  await expect.poll(() => app.getDevValue('pendingNotifications')).not.toContainEqual(notification);
 });
 
 test('the dial sets any minute of the day', async ({ page, app }) => {

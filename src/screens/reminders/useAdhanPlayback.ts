@@ -13,8 +13,7 @@ export function useAdhanPlayback(isPlaying: boolean, onEnd: () => void): void {
     if (asset === null) return;
     const stopPlayback = adhanPlayer.play(asset, onEnd);
     const unsubscribers = [
-      // As the newest subscriber, this takes the keys from the counter.
-      volumeKeys.subscribe(stopPlayback),
+      volumeKeys.subscribe(stopPlayback, 'stopPlayback'),
       lifecycle.subscribe((isForeground) => !isForeground && stopPlayback()),
     ];
     return () => {

@@ -77,3 +77,21 @@ test('a newer subscriber takes the keys until it unsubscribes', async () => {
   await library.pressKey(1, [500, 300, 300]);
   expect([stopAdhan.mock.calls.length, onPress.mock.calls.length]).toEqual([1, 2]);
 });
+
+test('playback during counting leaves a level of zero inaudible', async () => {
+  const { library, volumeKeys } = startCapture(0);
+  await jest.advanceTimersByTimeAsync(1000);
+  volumeKeys.subscribe(() => {}, 'stopPlayback');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(library.level).toBe(0);
+});
+
+test('playback keeps the keys when a counter subscribes after it', async () => {
+  const { library, volumeKeys, onPress } = startCapture(0.5);
+  const stopPlayback = jest.fn();
+  volumeKeys.subscribe(stopPlayback, 'stopPlayback');
+  volumeKeys.subscribe(onPress);
+  await library.pressKey(-1, [1000]);
+  expect(stopPlayback).toHaveBeenCalledTimes(1);
+  expect(onPress).not.toHaveBeenCalled();
+});

@@ -1,6 +1,6 @@
 import type { VolumeManager } from 'react-native-volume-manager';
 import { clamp } from '../../domain/numbers';
-import type { Unsubscribe } from '../types';
+import type { VolumeKeyCapture } from '../volumeKeys';
 
 type VolumeLibrary = Pick<
   typeof VolumeManager,
@@ -37,12 +37,12 @@ function createRepeatFilter(onPress: () => void): () => void {
  * iOS reports volume levels, not key presses, and nothing at full or zero volume. The capture holds the level
  * at an anchor clear of both ends, takes each move away from it as a press, and restores the level on stopping.
  */
-export function createVolumeLevelCapture(library: VolumeLibrary): (onPress: () => void) => Unsubscribe {
-  async function holdLevel(onLevelChange: () => void): Promise<() => Promise<void>> {
+export function createVolumeLevelCapture(library: VolumeLibrary): VolumeKeyCapture {
+  async function holdLevel(minLevel: number, onLevelChange: () => void): Promise<() => Promise<void>> {
     // Levels are reported only while the audio session is active, which the background ends.
     await library.enable(true, false);
     const { volume: originalLevel } = await library.getVolume();
-    const anchorLevel = clamp(originalLevel, ANCHOR_RANGE.min, ANCHOR_RANGE.max);
+    const anchorLevel = clamp(originalLevel, minLevel, ANCHOR_RANGE.max);
     await library.setVolume(anchorLevel, { showUI: false });
     const subscription = library.addVolumeListener(({ volume }) => {
       // setVolume is echoed as a change to the anchor.
@@ -61,8 +61,10 @@ export function createVolumeLevelCapture(library: VolumeLibrary): (onPress: () =
 
   // Captures are chained, so that one never reads another's anchor as the original level.
   let previousRelease = Promise.resolve();
-  return (onPress) => {
-    const hold = previousRelease.then(() => holdLevel(createRepeatFilter(onPress)));
+  return (onPress, purpose) => {
+    // Raising the level would make playback louder than the user set it.
+    const minLevel = purpose === 'stopPlayback' ? 0 : ANCHOR_RANGE.min;
+    const hold = previousRelease.then(() => holdLevel(minLevel, createRepeatFilter(onPress)));
     return () => {
       previousRelease = hold.then((releaseLevel) => releaseLevel()).catch(console.warn);
     };
