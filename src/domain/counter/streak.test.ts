@@ -3,7 +3,7 @@ import { createStreakTallies } from '../../../test/support/dhikrSeed';
 import { createTally } from '../../../test/support/seedData';
 import { talliesArbitrary } from '../../../test/support/tallyArbitrary';
 import { addDays } from '../dates';
-import { getStreak } from './streak';
+import { getStreak, isGoalMetOn } from './streak';
 
 const TODAY = '2027-01-07';
 const GOAL = { dhikrId: 'dua:salavat', target: 100 };
@@ -66,4 +66,19 @@ test('a step of a sequence does not meet the goal', () => {
     completedAt: 1,
   });
   expect(getStreak([step], GOAL, TODAY)).toBe(0);
+});
+
+describe('isGoalMetOn', () => {
+  test('stays true after a restart on the same day', () => {
+    const restartedRun = createTally({ dhikrId, date: TODAY, runKey: `${TODAY}.a`, count: 3 });
+    expect(isGoalMetOn([...createDays(['met']), restartedRun], GOAL, TODAY)).toBe(true);
+  });
+
+  test('is false when only yesterday was met', () => {
+    expect(isGoalMetOn(createDays(['belowTarget', 'met']), GOAL, TODAY)).toBe(false);
+  });
+
+  test('is false for a run that was finished early', () => {
+    expect(isGoalMetOn(createStreakTallies(dhikrId, 5, 1, TODAY), GOAL, TODAY)).toBe(false);
+  });
 });

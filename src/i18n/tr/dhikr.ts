@@ -46,6 +46,7 @@ export const dhikr = {
     once: 'Tek seferlik',
     dailyHint: 'Sayaç her gün sıfırdan başlar. Okuduklarınız raporda kalır.',
     onceHint: 'Sayaç, hedefe ulaşana kadar kaldığı yerden sürer.',
+    metToday: 'Bugün tamamlandı',
     saved: 'Hedef kaydedildi',
     delete: 'Hedefi sil',
     deleted: 'Hedef silindi',

@@ -6,21 +6,24 @@ import { ProgressRing } from '../../ui/Progress';
 import { Row, type RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useCounterProgress } from '../shared/useCounterProgress';
 import { useOpenCounter } from '../shared/useOpenCounter';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 interface CounterRowProps extends Pick<RowProps, 'subtitle' | 'control' | 'testID'> {
   dhikrId: DhikrId;
+  /** Fills the ring whatever the current run's count. */
+  isGoalMet?: boolean;
 }
 
 /** A stored counter with its progress. Pressing it opens the counter. */
-export function CounterRow({ dhikrId, subtitle, ...rowProps }: CounterRowProps) {
+export function CounterRow({ dhikrId, isGoalMet, subtitle, ...rowProps }: CounterRowProps) {
   const { t } = useTranslation('dhikr');
   const { language, formatPercent, joinDetails } = useFormat();
   const colors = useColors();
   const openCounter = useOpenCounter();
   const { dhikr, run, count } = useCounterProgress(dhikrId);
+  const fraction = isGoalMet ? 1 : count / run.target;
   const progressText = t('progress', { current: count, target: run.target });
   const isProgressInSubtitle = useIsNarrowLayout() || subtitle === undefined;
   return (
@@ -29,8 +32,8 @@ export function CounterRow({ dhikrId, subtitle, ...rowProps }: CounterRowProps) 
       title={dhikr.title[language]}
       subtitle={joinDetails(isProgressInSubtitle && progressText, subtitle)}
       leading={
-        <ProgressRing fraction={count / run.target}>
-          {count >= run.target ? (
+        <ProgressRing fraction={fraction}>
+          {fraction >= 1 ? (
             <Icon name="check" color={colors.action} />
           ) : (
             <Text variant="label" size={11} maxScale={1.1} tone="action">

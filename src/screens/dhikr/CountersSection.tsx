@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { RoutinesSection } from '../reminders/RoutinesSection';
-import { ListAd } from '../shared/ListAd';
 import { ResumeCard } from '../shared/ResumeCard';
 import { CommonDhikrGrid } from './CommonDhikrGrid';
 import { FreeCounterCard } from './FreeCounterCard';
@@ -18,7 +17,6 @@ export function CountersSection() {
       <RoutinesSection />
       <SectionHeader title={t('commonDhikrs')} />
       <CommonDhikrGrid />
-      <ListAd />
     </ScrollContent>
   );
 }

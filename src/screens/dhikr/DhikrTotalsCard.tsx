@@ -5,7 +5,7 @@ import type { ReportPeriod } from '../../domain/counter/report';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { DhikrTotalBar } from './DhikrTotalBar';
+import { DhikrTotalBar } from '../shared/DhikrTotalBar';
 import { PeriodChoice } from './PeriodChoice';
 import { useDhikrTotals } from './useDhikrTotals';
 

@@ -8,9 +8,9 @@ import { StackScreen } from '../../ui/StackScreen';
 import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import type { ScreenProps } from '../routes';
 import { parseLinkId } from '../routeTypes';
+import { DhikrTotalBar } from '../shared/DhikrTotalBar';
 import { HistoryGate } from '../shared/HistoryGate';
 import { ListAd } from '../shared/ListAd';
-import { DhikrTotalBar } from './DhikrTotalBar';
 import { PeriodChoice } from './PeriodChoice';
 import { StartCountingButton } from './StartCountingButton';
 import { useDhikrTotals } from './useDhikrTotals';
@@ -29,7 +29,6 @@ export function DhikrTotalsScreen({ navigation, route }: ScreenProps<'DhikrTotal
         <FlashList
           ref={listRef}
           tabIndex={0}
-          testID="dhikr-totals"
           data={totals}
           keyExtractor={({ dhikrId }) => dhikrId}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Goal } from '../../domain/counter/counter';
+import { isGoalMetOn } from '../../domain/counter/streak';
 import { useFormat } from '../../i18n/useFormat';
 import { moveGoal } from '../../state/counter/goalActions';
-import { useAppDispatch } from '../../state/hooks';
+import { selectAllTallies } from '../../state/counter/tallySelectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
@@ -14,15 +17,22 @@ import { CounterRow } from './CounterRow';
 
 export function GoalRow({ goal }: { goal: Goal }) {
   const { t } = useTranslation(['dhikr', 'counter']);
-  const streak = useStreak(useCounterProgress(goal.id).run);
-  const repeatText = t(goal.daily ? 'goals.daily' : 'goals.once');
-  return (
-    <CounterRow
-      testID="goal"
-      dhikrId={goal.id}
-      subtitle={streak > 1 ? t('counter:streak', { count: streak }) : repeatText}
-    />
+  const { run, count } = useCounterProgress(goal.id);
+  const streak = useStreak(run);
+  const tallies = useAppSelector(selectAllTallies);
+  const goalDate = useAppSelector((state) => state.counterStatus.goalDate);
+  const isMetToday = useMemo(
+    () => goal.daily && isGoalMetOn(tallies, run, goalDate),
+    [goal.daily, tallies, run, goalDate],
   );
+
+  function getSubtitle(): string {
+    if (isMetToday && count < run.target) return t('goals.metToday');
+    if (streak > 1) return t('counter:streak', { count: streak });
+    return t(goal.daily ? 'goals.daily' : 'goals.once');
+  }
+
+  return <CounterRow testID="goal" dhikrId={goal.id} isGoalMet={isMetToday} subtitle={getSubtitle()} />;
 }
 
 interface EditableGoalRowProps {
