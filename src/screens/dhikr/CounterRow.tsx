@@ -19,7 +19,7 @@ interface CounterRowProps extends Pick<RowProps, 'subtitle' | 'control' | 'testI
 /** A stored counter with its progress. Pressing it opens the counter. */
 export function CounterRow({ dhikrId, isGoalMet, subtitle, ...rowProps }: CounterRowProps) {
   const { t } = useTranslation('dhikr');
-  const { language, formatPercent, joinDetails } = useFormat();
+  const { language, formatPercent } = useFormat();
   const colors = useColors();
   const openCounter = useOpenCounter();
   const { dhikr, run, count } = useCounterProgress(dhikrId);
@@ -30,7 +30,7 @@ export function CounterRow({ dhikrId, isGoalMet, subtitle, ...rowProps }: Counte
     <Row
       {...rowProps}
       title={dhikr.title[language]}
-      subtitle={joinDetails(isProgressInSubtitle && progressText, subtitle)}
+      subtitle={[isProgressInSubtitle && progressText, subtitle].filter(Boolean).join('\n')}
       leading={
         <ProgressRing fraction={fraction}>
           {fraction >= 1 ? (

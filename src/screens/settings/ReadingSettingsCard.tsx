@@ -8,7 +8,7 @@ import { settingsChanged } from '../../state/settings';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
 import { Slider } from '../../ui/Slider';
-import { ReadingToolbar } from '../shared/ReadingToolbar';
+import { LayerChips } from '../shared/LayerChips';
 import { LabelledSetting } from './LabelledSetting';
 import { VersePreview } from './VersePreview';
 
@@ -23,7 +23,7 @@ export function ReadingSettingsCard() {
     <Card>
       <VersePreview isHeightLocked={isSliding} />
       <TextSizeSlider onSlidingChange={setSliding} />
-      <ReadingToolbar />
+      <LayerChips />
       {listEditions().length > 1 && <EditionChoice />}
     </Card>
   );
