@@ -102,6 +102,15 @@ test('a dua opens in the goal editor', async ({ page, app }) => {
   await expect(page).toHaveURL(/\/goal\?.*borc-duasi/);
 });
 
+test('a dua can be added to memorisation', async ({ page, app }) => {
+  await app.launch('/duas/borc-duasi');
+  await getButton(page, 'Ezberle').click();
+  await getButton(page, 'Ezbere ekle').click();
+  await expect(getButton(page, 'Ezbere ekle')).toBeHidden();
+  await page.goto('/memorisation');
+  await expect(page.getByTestId('memo-record-dua:borc-duasi')).toContainText('Borçtan kurtulma duası');
+});
+
 for (const [path, expectedMessage] of [
   ['/duas/unknown', 'Bu bağlantıdaki dua bulunamadı.'],
   ['/duas/category/unknown', 'Bu bağlantıdaki dua konusu bulunamadı.'],

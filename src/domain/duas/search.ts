@@ -7,14 +7,24 @@ interface SearchKey {
   joined: string;
 }
 
-/** Each dua's keys are ordered by relevance, titles first. */
-export type DuaIndex = { dua: Dua; titles: SearchKey[]; keys: SearchKey[] }[];
+interface DuaIndexEntry {
+  dua: Dua;
+  titles: SearchKey[];
+  /** Ordered by relevance, titles first. */
+  keys: SearchKey[];
+  /** The key of the whole text. It is the costliest, so it is created by the first query that needs it. */
+  textKey?: SearchKey;
+}
+
+export type DuaIndex = DuaIndexEntry[];
 
 // Folded words for "dua" and "for", which people type around a topic.
 const FILLER_WORDS = new Set(['dua', 'duasi', 'dualar', 'dualari', 'icin', 'okunacak', 'okunan', 'دعا']);
 const ARABIC_PREFIX = /^[وفب]?ال(?=..)/;
 const REPEATED_LATIN_LETTER = /([a-z])\1+/g;
 const MIN_JOINED_LENGTH = 6;
+// A shorter query matches nearly every text.
+const MIN_TEXT_QUERY_LENGTH = 3;
 
 export function createSearchKey(...texts: (string | undefined)[]): SearchKey {
   const words = foldArabicWords(texts.join(' '))
@@ -38,7 +48,6 @@ export function createDuaIndex(duas: Dua[], categories: DuaCategory[]): DuaIndex
         createSearchKey(...titles),
         createSearchKey(...topics),
         createSearchKey(...topics, ...categoryTitles),
-        createSearchKey(dua.reading, dua.arabic, dua.meaning),
       ],
     };
   });
@@ -67,12 +76,21 @@ export function filterByQuery<T>(items: readonly T[], query: string, getKey: (it
 export function searchDuaIndex(index: DuaIndex, query: string): Dua[] {
   const queryKey = createSearchKey(query);
   const matchesQuery = createMatcher(queryKey);
+
+  function getRank(entry: DuaIndexEntry): number {
+    const { dua, keys } = entry;
+    const keyIndex = keys.findIndex(matchesQuery);
+    if (keyIndex !== -1 || queryKey.joined.length < MIN_TEXT_QUERY_LENGTH) return keyIndex;
+    entry.textKey ??= createSearchKey(dua.reading, dua.arabic, dua.meaning);
+    return matchesQuery(entry.textKey) ? keys.length : -1;
+  }
+
   return index
-    .map(({ dua, titles, keys }, libraryIndex) => ({
-      dua,
+    .map((entry, libraryIndex) => ({
+      dua: entry.dua,
       libraryIndex,
-      isExact: titles.some((title) => title.joined === queryKey.joined),
-      rank: keys.findIndex(matchesQuery),
+      isExact: entry.titles.some((title) => title.joined === queryKey.joined),
+      rank: getRank(entry),
     }))
     .filter(({ rank }) => rank !== -1)
     .sort(

@@ -7,6 +7,10 @@ import type { NarratedText, Narration } from './narration';
 export const SEQUENCE_IDS = ['morning', 'evening', 'tesbihat'] as const;
 export type SequenceId = (typeof SEQUENCE_IDS)[number];
 
+export function isSequenceId(id: string): id is SequenceId {
+  return SEQUENCE_IDS.some((sequenceId) => sequenceId === id);
+}
+
 export type DuaCategoryId =
   | SequenceId
   | 'dhikr'

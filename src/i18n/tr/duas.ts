@@ -4,6 +4,7 @@ export const duas = {
   sections: { topics: 'Konu', jawshan: 'Cevşen', favorites: 'Favori' },
   dailyLife: 'Günlük hayatta dualar',
   stepCount: '{{count, number}} adım',
+  duaCount: '{{count, number}} dua',
   textCount: '{{count, number}} metin',
   names: { title: 'Esmâ-i Hüsnâ', summary: 'Allah’ın 99 güzel ismi' },
   search: {
@@ -28,6 +29,7 @@ export const duas = {
   page: {
     position: '{{number, number}} / {{total, number}}',
     categoryCount: 'Bu listede {{times}}',
+    openCounter: 'Sayaçta oku',
     count: 'Say · hedef {{target, number}}',
     source: 'Kaynak',
     openInQuran: 'Sûrede aç',

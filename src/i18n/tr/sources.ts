@@ -47,7 +47,7 @@ export const sources = {
     modelTranslations: {
       title: 'Yapay zekâ çevirileri',
       description:
-        'Duaların (Kur’an’dan olanlar dâhil), hadislerin ve Cevşen’in Türkçe anlamları ile yer adlarının çevirileri bir yapay zekâ modeliyle yapılmıştır. Bir âlimin incelemesinden geçmemiştir.',
+        'Duaların (Kur’an’dan olanlar dâhil), hadislerin, Cevşen’in ve sûre adlarının Türkçe anlamları ile yer adlarının çevirileri bir yapay zekâ modeliyle yapılmıştır. Bir âlimin incelemesinden geçmemiştir.',
     },
     modelTexts: {
       title: 'Yapay zekâ ile yazılanlar',

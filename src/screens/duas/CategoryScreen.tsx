@@ -7,7 +7,7 @@ import { getDhikr } from '../../content/dhikr';
 import { type CategoryItem, findDuaCategory, listCategoryItems } from '../../content/duas';
 import { getSurah } from '../../content/quran';
 import { joinDhikrTitles } from '../../content/sources';
-import { type DuaCategory, type DuaCategoryId, SEQUENCE_IDS } from '../../domain/duas/types';
+import { type DuaCategory, type DuaCategoryId, isSequenceId } from '../../domain/duas/types';
 import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -19,8 +19,9 @@ import { ListAd } from '../shared/ListAd';
 import { NarrationCitation } from '../shared/NarrationCitation';
 import { NotFoundScreen } from '../shared/NotFoundScreen';
 import { DuaRow } from './DuaRow';
+import { getItemCountKey } from './getItemCountKey';
 import { GroupHeading } from './GroupHeading';
-import { listStyles } from './listStyles';
+import { DRAW_DISTANCE, listStyles } from './listLayout';
 import { TextRow } from './TextRow';
 
 export function CategoryScreen({ navigation, route: { params } }: ScreenProps<'DuaCategory'>) {
@@ -29,14 +30,13 @@ export function CategoryScreen({ navigation, route: { params } }: ScreenProps<'D
   const category = findDuaCategory(params.id);
   if (!category) return <NotFoundScreen message={t('category.notFound')} />;
 
-  const isSequence = SEQUENCE_IDS.some((id) => id === category.id);
   return (
     <StackScreen
       title={category.title[language]}
-      subtitle={t(isSequence ? 'stepCount' : 'textCount', { count: category.items.length })}
+      subtitle={t(getItemCountKey(category.id), { count: category.items.length })}
       surface="deep"
       footer={
-        isSequence && (
+        isSequenceId(category.id) && (
           <Button
             icon="play"
             label={t('category.start')}
@@ -70,6 +70,7 @@ function CategoryList({ category }: { category: DuaCategory }) {
           <ListAd />
         </View>
       }
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={listStyles.content}
     />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { createSearchKey } from '../../domain/duas/search';
 import type { Dua, DuaCategoryId } from '../../domain/duas/types';
 import { useFormat } from '../../i18n/useFormat';
@@ -16,7 +17,7 @@ function getTurkishPreview({ title, reading, meaning }: Dua): string {
 }
 
 /** An Arabic title is usually the dua's first words, so the Arabic row previews the source. */
-export function DuaRow({ dua, categoryId, ...rowProps }: DuaRowProps) {
+export const DuaRow = memo(function DuaRow({ dua, categoryId, ...rowProps }: DuaRowProps) {
   const isArabic = useFormat().language === 'ar';
   const navigation = useNavigation();
   return (
@@ -27,4 +28,4 @@ export function DuaRow({ dua, categoryId, ...rowProps }: DuaRowProps) {
       onPress={() => navigation.navigate('Dua', { id: dua.id, category: categoryId })}
     />
   );
-}
+});

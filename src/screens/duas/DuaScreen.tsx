@@ -60,7 +60,11 @@ function DuaPage({ dua, categoryId }: { dua: Dua; categoryId?: string }) {
       }
       toolbar={<ReadingToolbar />}
       footer={
-        <Button icon="beads" label={t('page.count', { target })} onPress={() => void openCounter(dhikr)} />
+        <Button
+          icon="beads"
+          label={target > 1 ? t('page.count', { target }) : t('page.openCounter')}
+          onPress={() => void openCounter(dhikr)}
+        />
       }
     >
       <ScrollContent testID="dua-page">

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListAd } from '../shared/ListAd';
 import { DuaRow } from './DuaRow';
 import { FavoriteButton } from './FavoriteButton';
-import { listStyles } from './listStyles';
+import { DRAW_DISTANCE, listStyles } from './listLayout';
 
 function renderFavorite({ item }: { item: Dua }) {
   return <DuaRow dua={item} count={item.defaultCount} control={<FavoriteButton duaId={item.id} />} />;
@@ -36,6 +36,7 @@ export function FavoriteList({ onBrowse }: { onBrowse(): void }) {
       ListFooterComponent={ListAd}
       // The default would keep a newly added first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={listStyles.content}
     />
   );

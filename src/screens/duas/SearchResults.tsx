@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import { ListAd } from '../shared/ListAd';
 import { DuaRow } from './DuaRow';
-import { listStyles } from './listStyles';
+import { DRAW_DISTANCE, listStyles } from './listLayout';
 import { TopicRow } from './TopicRow';
 import { useTopics } from './useTopics';
 
@@ -55,6 +55,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       ListFooterComponent={ListAd}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={listStyles.content}
     />
   );

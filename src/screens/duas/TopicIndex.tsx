@@ -11,7 +11,7 @@ import { RADIUS } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ListAd } from '../shared/ListAd';
 import { GroupHeading } from './GroupHeading';
-import { listStyles } from './listStyles';
+import { listStyles } from './listLayout';
 import { TopicRow } from './TopicRow';
 import { type Topic, useTopics } from './useTopics';
 

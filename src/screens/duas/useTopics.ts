@@ -4,6 +4,7 @@ import { listDuaCategories } from '../../content/duas';
 import type { DuaCategoryId } from '../../domain/duas/types';
 import { useFormat } from '../../i18n/useFormat';
 import type { IconName } from '../../ui/Icon';
+import { getItemCountKey } from './getItemCountKey';
 
 interface TopicAppearance {
   group: 'sequence' | 'collection' | 'dailyLife';
@@ -47,16 +48,13 @@ export function useTopics(): Topic[] {
   const { language } = useFormat();
   const navigation = useNavigation();
 
-  const categories = listDuaCategories().map(({ id, title, items }): Topic => {
-    const appearance = CATEGORY_APPEARANCES[id];
-    return {
-      ...appearance,
-      id,
-      title: title[language],
-      subtitle: t(appearance.group === 'sequence' ? 'stepCount' : 'textCount', { count: items.length }),
-      openScreen: () => navigation.navigate('DuaCategory', { id }),
-    };
-  });
+  const categories = listDuaCategories().map(({ id, title, items }): Topic => ({
+    ...CATEGORY_APPEARANCES[id],
+    id,
+    title: title[language],
+    subtitle: t(getItemCountKey(id), { count: items.length }),
+    openScreen: () => navigation.navigate('DuaCategory', { id }),
+  }));
   const jawshan: Topic = {
     id: 'jawshan',
     group: 'collection',

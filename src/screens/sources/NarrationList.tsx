@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
+import { DRAW_DISTANCE } from '../duas/listLayout';
 import { NarrationEntryRow } from './NarrationEntryRow';
 import { type EntryRow, listNarrationRows, type SectionRow } from './narrationRows';
 import { NarrationSectionRow } from './NarrationSectionRow';
@@ -59,6 +60,7 @@ export function NarrationList() {
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.content}
       />
     </>

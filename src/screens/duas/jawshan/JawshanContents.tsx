@@ -22,7 +22,7 @@ import { useColors } from '../../../ui/theme/context';
 import { RADIUS } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { ListAd } from '../../shared/ListAd';
-import { listStyles } from '../listStyles';
+import { listStyles } from '../listLayout';
 import { useJawshanLabels } from './useJawshanLabels';
 
 /** The Jawshan's pages, under a card that resumes reading. */

@@ -8,11 +8,11 @@ import type { Layers } from '../../../domain/settings';
 import { saveJawshanChapter } from '../../../state/duas/jawshanPosition';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectLayers } from '../../../state/settings';
+import { DRAW_DISTANCE } from '../listLayout';
 import { ChapterHeading } from './ChapterHeading';
 import { JawshanLineRow } from './JawshanLineRow';
 import { PageFooter } from './PageFooter';
 
-const DRAW_DISTANCE = 150;
 // The threshold excludes a row of which only the bottom edge is visible.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 150 };
 
