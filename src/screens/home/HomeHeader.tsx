@@ -14,6 +14,8 @@ import { OccasionBadge } from './OccasionBadge';
 import { RegionBar } from './RegionBar';
 import { useCurrentDates } from './useCurrentDates';
 
+const SKYLINE_HEIGHT = 96;
+
 export function HomeHeader() {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
@@ -24,24 +26,9 @@ export function HomeHeader() {
     <View>
       <RegionBar date={date} hijriDate={hijriDate} />
       {occasion && <OccasionBadge occasion={occasion} />}
-      {!overview && <Skyline height={96} />}
       <View style={styles.focalArea}>
         <HeaderOrnament isFestive={occasion !== null || hijriDate.month === RAMADAN} />
-        {overview?.next ? (
-          <Countdown {...overview} next={overview.next} now={now} />
-        ) : (
-          <Text
-            aria-label={t('home.greeting')}
-            role="heading"
-            variant="calligraphy"
-            size={38}
-            maxScale={1}
-            direction="rtl"
-            centered
-          >
-            السَّلَامُ عَلَيْكُمْ
-          </Text>
-        )}
+        {overview?.next ? <Countdown {...overview} next={overview.next} now={now} /> : <Greeting />}
       </View>
       {overview ? (
         <Touchable
@@ -52,14 +39,34 @@ export function HomeHeader() {
           <TimesStrip day={overview.day} currentName={overview.currentName} />
         </Touchable>
       ) : (
-        <View style={styles.skylineSpace} />
+        <View style={styles.skyline}>
+          <Skyline height={SKYLINE_HEIGHT} />
+        </View>
       )}
     </View>
+  );
+}
+
+/** Takes the countdown's place while there are no times. */
+function Greeting() {
+  const { t } = useTranslation('prayer');
+  return (
+    <Text
+      aria-label={t('home.greeting')}
+      role="heading"
+      variant="calligraphy"
+      size={38}
+      maxScale={1}
+      direction="rtl"
+      centered
+    >
+      السَّلَامُ عَلَيْكُمْ
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   focalArea: { minHeight: 104, justifyContent: 'center' },
   times: { marginHorizontal: 12, marginBottom: 16 },
-  skylineSpace: { height: 72 },
+  skyline: { height: SKYLINE_HEIGHT, marginTop: -20 },
 });

@@ -1,11 +1,12 @@
 import { createFakeServices } from '../../../test/support/fakeServices';
 import { BERLIN, createPrayerSlices, USKUDAR } from '../../../test/support/prayerSeed';
 import { searchWorldCities } from '../../content/regions';
+import { settingsChanged } from '../settings';
 import { loadStore } from '../store';
 import { startPrayerListeners } from './listeners';
+import { regions } from './records';
 import { confirmRegion, locateDevice, setCalculation, setListedRegion } from './regionActions';
 import { selectHasTimeZoneChanged, selectPrayerDays, selectPrayerPeriod, selectRegion } from './selectors';
-import { settingsChanged } from '../settings';
 
 const KADIKOY_POSITION = { lat: 40.9901, lon: 29.0291 };
 const BERLIN_POSITION = { lat: 52.5201, lon: 13.4051 };
@@ -46,6 +47,16 @@ describe('locateDevice', () => {
     const { store } = await launchApp({ position: { ok: false, failure: 'timeout' } });
     expect(await store.dispatch(locateDevice())).toBe('timeout');
     expect(selectRegion(store.getState())).toEqual(USKUDAR);
+  });
+
+  test('is not cancelled by a sync that returns the same region while it is waiting', async () => {
+    const { store } = await launchApp();
+    const pendingLocation = store.dispatch(locateDevice());
+    store.dispatch(
+      regions.recordsReplaced([{ id: 'region', region: { ...USKUDAR }, updatedAt: 2, deleted: false }]),
+    );
+    await pendingLocation;
+    expect(selectRegion(store.getState())).toMatchObject(BERLIN_POSITION);
   });
 
   test('does not override a region picked while it was waiting', async () => {

@@ -37,7 +37,7 @@ export function locateDevice(): AppThunk<Promise<PositionFailure | null>> {
     const previous = selectRegion(getState());
     const position = await services.location.getPosition();
     // The user picked from the list while waiting, and that choice stands.
-    if (selectRegion(getState()) !== previous) return null;
+    if (selectRegion(getState())?.id !== previous?.id) return null;
     if (!position.ok) return position.failure;
 
     const { lat, lon } = position.coordinates;
