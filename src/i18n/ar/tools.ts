@@ -12,7 +12,7 @@ export const tools = {
     remaining: 'الفوائت المتبقية',
     owed: 'بقي {{owed, number}}',
     noneOwed: 'لا فوائت',
-    completed: 'قضيت {{completed, number}}',
+    completed: 'قضيت {{completed, number}} بنسبة {{percent}}',
     allCompleted: 'قضيتها كلها، تقبّل الله.',
     emptyHint: 'المس صلاة لتكتب عدد فوائتها، أو احسبها بالتاريخ.',
     complete: 'قضيت',
@@ -23,7 +23,8 @@ export const tools = {
   },
   span: {
     title: 'الحساب بالتاريخ',
-    intro: 'اكتب أول يوم وآخر يوم من المدة التي فاتتك فيها الصلاة. وإن لم تعرفهما بدقة فاعمل بغالب ظنك.',
+    intro:
+      'اكتب بالميلادي أول يوم وآخر يوم من المدة التي فاتتك فيها الصلاة. وإن لم تعرفهما بدقة فاعمل بغالب ظنك.',
     start: 'أول يوم',
     end: 'آخر يوم',
     parts: { day: 'اليوم', month: 'الشهر', year: 'السنة' },
@@ -38,6 +39,7 @@ export const tools = {
     },
     prayers: 'الصلوات التي تُضاف',
     exempt: 'أيام تُطرح من كل شهر',
+    noExemptDays: 'لا شيء',
     exemptHint: 'لا تقضي المرأة صلوات أيام الحيض.',
     summary: 'يُضاف إلى كل صلاة مختارة {{owed, number}}.',
     noPrayer: 'اختر صلاة واحدة على الأقل.',

@@ -26,6 +26,6 @@ export function HeroScreen({ hero, children, scrollRef, ...topBarProps }: HeroSc
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: 20, paddingBottom: 20, gap: 12 },
+  hero: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, gap: 12 },
   cards: { gap: 12 },
 });

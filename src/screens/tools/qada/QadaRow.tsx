@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   addToTally,
   completeOne,
@@ -17,7 +17,11 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme/context';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { useQadaPrayerName } from './useQadaPrayerName';
+
+/** Below this window width, the buttons go under the count. */
+const MIN_SINGLE_LINE_WIDTH = 360;
 
 const PRAYER_ICONS: Record<QadaPrayer, IconName> = {
   imsak: 'weather-sunset-up',
@@ -37,6 +41,8 @@ interface QadaRowProps {
 export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
   const { t } = useTranslation('tools');
   const colors = useColors();
+  const { width } = useWindowDimensions();
+  const isStacked = useIsNarrowLayout() || width < MIN_SINGLE_LINE_WIDTH;
   const name = useQadaPrayerName()(prayer);
   const tally = useAppSelector((state) => selectQadaTally(state, prayer));
   const formatOwed = ({ owed }: QadaTally) => (owed === 0 ? t('qada.noneOwed') : t('qada.owed', { owed }));
@@ -47,17 +53,17 @@ export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
   }
 
   return (
-    <View testID={`qada-${prayer}`} style={styles.row}>
+    <View testID={`qada-${prayer}`} style={[styles.row, !isStacked && styles.singleLine]}>
       <Touchable accessibilityHint={t('qada.editHint')} onPress={onEdit} style={styles.summary}>
         <ProgressRing fraction={getCompletedFraction(tally)} size={44}>
           <Icon name={PRAYER_ICONS[prayer]} size={20} color={colors.action} />
         </ProgressRing>
-        <View>
+        <View style={styles.shrinking}>
           <Text variant="heading" maxScale={1.5}>
             {name}
           </Text>
           <View style={styles.count}>
-            <Text variant="caption" size={13} tone="soft" maxScale={1.5}>
+            <Text variant="caption" size={13} tone="soft" maxScale={1.5} style={styles.shrinking}>
               {formatOwed(tally)}
             </Text>
             <Icon name="pencil-outline" size={14} color={colors.soft} />
@@ -78,7 +84,7 @@ export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
           aria-label={t('qada.completeLabel', { prayer: name })}
           disabled={tally.owed === 0}
           onPress={() => updateAndAnnounce(completeOne)}
-          style={styles.complete}
+          style={[styles.complete, isStacked && styles.stretched]}
         />
       </View>
     </View>
@@ -86,9 +92,12 @@ export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, paddingVertical: 12 },
-  summary: { flexGrow: 1, minWidth: 168, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { gap: 8, paddingVertical: 12 },
+  singleLine: { flexDirection: 'row', gap: 4 },
+  shrinking: { flexShrink: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stretched: { flexGrow: 1 },
   complete: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16 },
 });

@@ -107,7 +107,7 @@ export function QadaSpanScreen({ navigation }: ScreenProps<'QadaSpan'>) {
           <Stepper
             label={t('span.exempt')}
             value={exemptDays}
-            valueText={formatNumber(exemptDays)}
+            valueText={exemptDays === 0 ? t('span.noExemptDays') : formatNumber(exemptDays)}
             range={EXEMPT_DAYS_RANGE}
             onChange={setExemptDays}
           />

@@ -11,14 +11,14 @@ const BEAD_COUNT = 33;
 
 export function QadaSummary() {
   const { t } = useTranslation('tools');
-  const { formatNumber, formatPercent, joinDetails } = useFormat();
+  const { formatNumber, formatPercent } = useFormat();
   const total = useAppSelector(selectQadaTotal);
   const { owed, completed } = total;
   const owedText = formatNumber(owed);
 
   function getCaption(): string {
     if (owed === 0) return t(completed === 0 ? 'qada.emptyHint' : 'qada.allCompleted');
-    return joinDetails(t('qada.completed', { completed }), formatPercent(completed, owed + completed));
+    return t('qada.completed', { completed, percent: formatPercent(completed, owed + completed) });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../../services/context';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
@@ -24,9 +24,6 @@ export function Compass({ bearing, onPermissionGranted }: CompassProps) {
   const { animatedHeading, guidance, failure, needsCalibration } = useCompass(bearing);
   const size = Math.round(Math.min(width - 40, height * 0.45, MAX_DIAL_SIZE));
   const isAligned = guidance === 'aligned';
-  const [rotate] = useState(() =>
-    animatedHeading.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] }),
-  );
   const usageHint = t(needsCalibration ? 'qibla.calibrate' : 'qibla.holdFlat');
 
   return (
@@ -40,9 +37,7 @@ export function Compass({ bearing, onPermissionGranted }: CompassProps) {
         <View style={guidance === null && styles.hidden}>
           <Icon name="navigation" size={26} color={isAligned ? palette.bead : undefined} />
         </View>
-        <Animated.View testID="compass-dial" style={{ transform: [{ rotate }] }}>
-          <CompassDial size={size} bearing={bearing} isAligned={isAligned} />
-        </Animated.View>
+        <CompassDial heading={animatedHeading} size={size} bearing={bearing} isAligned={isAligned} />
       </View>
       <Text aria-live="polite" variant={guidance ? 'figure' : 'title'} maxScale={1.2} centered>
         {guidance ? t(`qibla.turn.${guidance}`) : t('qibla.fromNorth', { degrees: bearing })}
@@ -77,7 +72,7 @@ function PermissionButton({ onGranted }: { onGranted(): void }) {
 }
 
 const styles = StyleSheet.create({
-  compass: { alignItems: 'center', gap: 4 },
+  compass: { alignItems: 'center', gap: 4, paddingVertical: 8 },
   // The corners of the rotated square must not widen the page or cover the button.
   dial: { alignItems: 'center', overflow: 'hidden' },
   hidden: { opacity: 0 },

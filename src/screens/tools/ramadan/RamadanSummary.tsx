@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../../domain/dates';
 import { type HijriMonth, listHijriMonthDates, toCivilDate } from '../../../domain/hijri';
-import { getDayOverview } from '../../../domain/prayer/countdown';
 import { formatHijriDate, formatPrayerTime } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../../../ui/Text';
 import { TickingDigits } from '../../shared/TickingDigits';
+import { useDayOverview } from '../../shared/useDayOverview';
 import { Moon } from '../hijri/Moon';
 import { Medallion } from '../Medallion';
 import type { RegionDay } from '../useRegionDay';
@@ -25,12 +25,12 @@ function Caption({ text }: { text: string }) {
 export function RamadanSummary({ month, regionDay }: { month: HijriMonth; regionDay: RegionDay }) {
   const { t } = useTranslation('tools');
   const { language, formatDate, formatNumber } = useFormat();
-  const { now, region, nearbyDays, today, hijriDate } = regionDay;
+  const { now, today, hijriDate } = regionDay;
   const dayCount = listHijriMonthDates(month).length;
   const firstDate = toCivilDate({ ...month, day: 1 });
   const completedFastCount = countDaysBetween(firstDate, toCivilDate(hijriDate));
   const hasStarted = completedFastCount >= 0;
-  const fastingTime = region && getDayOverview(nearbyDays, region.tz, now)?.fastingTime;
+  const fastingTime = useDayOverview(now)?.fastingTime;
 
   function renderCenter() {
     if (fastingTime) {

@@ -8,6 +8,7 @@ import { formatHijriMonth } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { type TimesColumn, TimesTableHeader, TimesTableRow } from '../../shared/TimesTable';
 
 /** Earlier days start collapsed, so that today's row is on the first screen. */
@@ -22,6 +23,7 @@ interface RamadanTableProps {
 export function RamadanTable({ month, days, today }: RamadanTableProps) {
   const { t } = useTranslation(['tools', 'prayer']);
   const { language, formatDate, formatDigits, formatWeekday, joinDetails } = useFormat();
+  const isNarrow = useIsNarrowLayout();
   const [isExpanded, setExpanded] = useState(false);
   const visibleDays = days.filter(
     ({ date }) => isExpanded || date >= addDays(today, -VISIBLE_PAST_DAY_COUNT),
@@ -54,7 +56,10 @@ export function RamadanTable({ month, days, today }: RamadanTableProps) {
           columns={columns}
           day={day}
           title={formatDigits(toHijri(day.date).day)}
-          subtitle={joinDetails(formatDate(day.date), formatWeekday(getWeekday(day.date), 'short'))}
+          subtitle={joinDetails(
+            formatDate(day.date),
+            !isNarrow && formatWeekday(getWeekday(day.date), 'short'),
+          )}
           note={day.date === qadr?.date ? t('prayer:religiousDays.qadr') : undefined}
           isToday={day.date === today}
         />
