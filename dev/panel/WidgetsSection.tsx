@@ -1,5 +1,4 @@
 import { getWidgetEntry } from '../../src/domain/widgets/entries';
-import { HOME_URL } from '../../src/domain/widgets/timeline';
 import { WIDGET_NAMES } from '../../src/domain/widgets/types';
 import { AndroidWidget } from '../../src/services/native/widgets/AndroidWidget';
 import { getWidgetColors } from '../../src/ui/theme/widgetColors';
@@ -30,7 +29,7 @@ export function WidgetsSection() {
           <a
             key={widgetName}
             data-testid={`widget-${widgetName}`}
-            href={entry.url.replace(HOME_URL, '/')}
+            href={entry.url.replace(/^vird:\/+/, '/')}
             style={{ ...size, display: 'block', marginBottom: 8, textDecoration: 'none' }}
           >
             {renderWidgetAsHtml(<AndroidWidget {...{ widgetName, entry, language, colors, size }} />)}

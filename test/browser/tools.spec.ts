@@ -137,10 +137,25 @@ test('a voluntary prayer in its window is marked, and opens with its graded sour
   await expect(page.getByText('on iki rekât zayıf bir rivayete dayanır')).toBeVisible();
 });
 
-test("the verse widget's link opens that verse", async ({ page, app }) => {
-  await app.launch('/qada', SEED_DATA);
-  await expect.poll(() => app.getDevValue('widgetTimeline')).not.toBeNull();
-  const [{ url, meaning }] = (await app.getDevValue('widgetTimeline')).verseEntries;
-  await page.goto(url.replace('vird://', '/'));
-  await expect(page.getByText(meaning)).toBeInViewport();
+test.describe('widget links', () => {
+  async function waitForTimeline(app) {
+    await expect.poll(() => app.getDevValue('widgetTimeline')).not.toBeNull();
+    return app.getDevValue('widgetTimeline');
+  }
+
+  const toWebPath = (url) => url.replace(/^vird:\/+/, '/');
+
+  test('the verse widget opens its verse', async ({ page, app }) => {
+    await app.launch('/qada', SEED_DATA);
+    const [{ url, meaning }] = (await waitForTimeline(app)).verseEntries;
+    await page.goto(toWebPath(url));
+    await expect(page.getByText(meaning)).toBeInViewport();
+  });
+
+  test('a prayer widget opens Home, even if the app was closed on the counter', async ({ page, app }) => {
+    await app.launch('/counter/free?target=33', SEED_DATA);
+    const [{ url }] = (await waitForTimeline(app)).prayerEntries;
+    await page.goto(toWebPath(url));
+    await expect(page.getByTestId('countdown')).toBeVisible();
+  });
 });

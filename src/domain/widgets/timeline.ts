@@ -9,7 +9,8 @@ import type { NoticeEntry, VerseEntry, WidgetAppearance, WidgetTimeline } from '
 /** iOS renders every entry in advance, within the widget extension's memory limit. */
 export const WIDGET_DAY_COUNT = 7;
 
-export const HOME_URL = 'vird://';
+/** A bare `vird://` counts as a plain launch, which reopens the last counter instead of Home. */
+export const HOME_URL = 'vird:///?source=widget';
 
 export interface WidgetTexts {
   appName: string;

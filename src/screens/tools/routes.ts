@@ -7,6 +7,7 @@ import { RamadanScreen } from './ramadan/RamadanScreen';
 import { KerahatScreen } from './voluntary/KerahatScreen';
 import { VoluntaryPrayerScreen } from './voluntary/VoluntaryPrayerScreen';
 import { VoluntaryPrayersScreen } from './voluntary/VoluntaryPrayersScreen';
+import { WidgetsScreen } from './widgets/WidgetsScreen';
 
 export type ToolRouteParams = {
   Qibla: undefined;
@@ -17,6 +18,7 @@ export type ToolRouteParams = {
   VoluntaryPrayers: undefined;
   VoluntaryPrayer: { id: string };
   Kerahat: undefined;
+  Widgets: undefined;
 };
 
 export const toolRoutes: RouteDefinitions<ToolRouteParams> = {
@@ -28,4 +30,5 @@ export const toolRoutes: RouteDefinitions<ToolRouteParams> = {
   VoluntaryPrayers: { getComponent: () => VoluntaryPrayersScreen, link: 'voluntary-prayers' },
   VoluntaryPrayer: { getComponent: () => VoluntaryPrayerScreen, link: 'voluntary-prayers/:id' },
   Kerahat: { getComponent: () => KerahatScreen, link: 'kerahat' },
+  Widgets: { getComponent: () => WidgetsScreen, link: 'widgets' },
 };

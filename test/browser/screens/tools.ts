@@ -36,4 +36,5 @@ export const toolsScreens = [
   },
   { name: 'tools-voluntary-prayer', path: '/voluntary-prayers/awwabin', seedData: { slices } },
   { name: 'tools-kerahat', path: '/kerahat', seedData: { slices, now: '2027-01-07T17:20:00+03:00' } },
+  { name: 'tools-widgets', path: '/widgets', seedData: { slices } },
 ];

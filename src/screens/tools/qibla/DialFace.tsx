@@ -43,7 +43,7 @@ export function DialFace({ size, bearing, isAligned }: DialFaceProps) {
         strokeLinejoin="round"
       >
         <Polygon points={getStarPoints(0, 70)} />
-        <Polygon points={getStarPoints(0, 56)} transform="rotate(22.5)" />
+        <Polygon points={getStarPoints(0, 45)} transform="rotate(22.5)" />
       </G>
       <G transform={`rotate(${bearing})`}>
         {Array.from({ length: BEAD_COUNT }, (_, index) => {
