@@ -9,8 +9,9 @@ import type { NoticeEntry, VerseEntry, WidgetAppearance, WidgetTimeline } from '
 /** iOS renders every entry in advance, within the widget extension's memory limit. */
 export const WIDGET_DAY_COUNT = 7;
 
-/** A bare `vird://` counts as a plain launch, which reopens the last counter instead of Home. */
-export const HOME_URL = 'vird:///?source=widget';
+/** A plain launch opens onboarding or the last counter where there is one, so Home needs a link of its own. */
+export const LAUNCH_URL = 'vird://';
+const HOME_URL = 'vird:///?source=widget';
 
 export interface WidgetTexts {
   appName: string;
@@ -34,7 +35,7 @@ export interface WidgetSource {
 }
 
 function createNotice(timestamp: number, title: string, message: string): NoticeEntry {
-  return { kind: 'notice', timestamp, url: HOME_URL, title, message };
+  return { kind: 'notice', timestamp, url: LAUNCH_URL, title, message };
 }
 
 function buildPrayerEntries(

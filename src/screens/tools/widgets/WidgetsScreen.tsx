@@ -15,7 +15,10 @@ import { MissingTimes } from '../../shared/MissingTimes';
 import { useNow } from '../../shared/useNow';
 import { DailyVersePreview, NextPrayerPreview, TodayTimesPreview } from './WidgetPreviews';
 
-const STEPS = Platform.OS === 'ios' ? (['hold', 'iosAdd', 'choose', 'iosLockScreen'] as const) : (['hold', 'androidAdd', 'choose'] as const);
+const STEPS =
+  Platform.OS === 'ios'
+    ? (['hold', 'iosAdd', 'choose', 'iosLockScreen'] as const)
+    : (['hold', 'androidAdd', 'choose'] as const);
 
 /** Shows the three widgets with the user's own data, and how to add one. */
 export function WidgetsScreen() {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerWidgetTaskHandler, requestWidgetUpdate, type WidgetInfo } from 'react-native-android-widget';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { getWidgetEntry } from '../../../domain/widgets/entries';
-import { HOME_URL } from '../../../domain/widgets/timeline';
+import { LAUNCH_URL } from '../../../domain/widgets/timeline';
 import {
   type NoticeEntry,
   WIDGET_NAMES,
@@ -18,7 +18,7 @@ const TIMELINE_KEY = 'widgets/timeline';
 const FIRST_LAUNCH_NOTICE: NoticeEntry = {
   kind: 'notice',
   timestamp: 0,
-  url: HOME_URL,
+  url: LAUNCH_URL,
   title: 'Vird',
   message: 'Uygulamayı açın\nافتح التطبيق',
 };
