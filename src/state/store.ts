@@ -2,6 +2,7 @@ import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit'
 import { type Persistor, persistStore } from 'redux-persist';
 import { toLocalDate } from '../domain/dates';
 import { getDefaultLanguage } from '../domain/language';
+import { createShortId } from '../services/ids';
 import type { Services } from '../services/types';
 import { refreshGoalDay } from './counter/counterStatus';
 import { loadDeviceId } from './persistence/deviceId';
@@ -35,6 +36,7 @@ export async function loadStore(services: Services): Promise<AppStore> {
     services,
     tallyStorage,
     deviceId: await loadDeviceId(services, isFirstLaunch),
+    launchId: createShortId(services.device),
     async flushStorage() {
       await persistor.flush();
       await writeQueue.flush();

@@ -8,6 +8,8 @@ export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof re
 export interface ThunkContext {
   services: Services;
   deviceId: string;
+  /** A device id that is new at each launch, so no stored tally has it. */
+  launchId: string;
   tallyStorage: TallyStorage;
   /** Resolves once every change dispatched so far is in storage. */
   flushStorage(): Promise<void>;

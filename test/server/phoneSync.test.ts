@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../src/domain/dates';
+import { MS_PER_DAY, toLocalDate } from '../../src/domain/dates';
 import { markSynced } from '../../src/domain/sync/pending';
 import { selectHasRejectedChanges } from '../../src/state/account/pendingChanges';
 import { saveCounter, setCounterTarget } from '../../src/state/counter/counterActions';
@@ -105,6 +105,17 @@ describe('two phones', () => {
     second.dispatch(second.dispatch(deleteRun(second.getRun())));
     await syncInOrder(second, first, second);
     expect([first.getTotalCount(), second.getTotalCount()]).toEqual([9, 9]);
+  });
+
+  test('a tap after the clock moves back to an unloaded month keeps the stored count', async () => {
+    first.countTaps(5);
+    await first.syncAccount();
+    first.services.clock.offsetMs = 365 * MS_PER_DAY;
+    await first.relaunchApp();
+    first.services.clock.offsetMs = 0;
+    first.countTaps(1);
+    await syncInOrder(first, second);
+    expect(second.getTotalCount()).toBe(6);
   });
 
   test('an oversized local record does not block the others', async () => {

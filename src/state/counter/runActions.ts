@@ -1,16 +1,19 @@
 import { type CountEvent, getCountEvent } from '../../domain/counter/beads';
 import { getRunProgress, getWritableTally, type Run, updateTally } from '../../domain/counter/tally';
+import { toLocalDate } from '../../domain/dates';
 import type { AppThunk, Undo } from '../types';
 import { tallyWritten } from './tallies';
-import { selectRunProgress, selectRunTallies } from './tallySelectors';
+import { selectIsHistoryLoaded, selectRunProgress, selectRunTallies } from './tallySelectors';
 
 /** The count and the completion are one record, so no kill can store one without the other. */
 function addToRun(run: Run, increment: number, shouldFinish: (count: number) => boolean): AppThunk<Undo> {
-  return (dispatch, getState, { services, deviceId }) => {
+  return (dispatch, getState, { services, deviceId, launchId }) => {
     const now = services.clock.now();
     const runTallies = selectRunTallies(getState(), run);
     const progress = getRunProgress(runTallies);
-    const tally = getWritableTally(run, runTallies, deviceId, now);
+    // The clock can move back to a month that is not loaded, whose stored tally `deviceId` would overwrite.
+    const writerId = selectIsHistoryLoaded(getState(), toLocalDate(now)) ? deviceId : launchId;
+    const tally = getWritableTally(run, runTallies, writerId, now);
     const completedAt =
       !progress.isFinished && shouldFinish(progress.count + increment) ? now : tally.completedAt;
     dispatch(tallyWritten(updateTally(tally, { count: tally.count + increment, completedAt }, now)));
