@@ -4,6 +4,11 @@ import { MAX_PAGE_RECORD_COUNT, takePage } from '../../src/domain/sync/protocol'
 import type { Database } from '../database/schema';
 import type { StoredChange } from './mergeChange';
 
+/** Bounds the rows that reading one page can scan, whichever plan PostgreSQL chooses. */
+const MAX_PAGE_VERSION_SPAN = 2000;
+/** The expression of the table's unique index. */
+const ACCOUNT_AND_KEY = sql<string>`(account_id::text || key)`;
+
 export interface RecordRow extends StoredChange {
   key: string;
   /** The position of the record's last change in its account's sequence of changes. */
@@ -35,18 +40,29 @@ export class RecordRepository {
 
   async findRows(keys: string[]): Promise<RecordRow[]> {
     if (keys.length === 0) return [];
-    return this.selectRows()
-      .where('key', '=', sql<string>`any(${keys})`)
+    const prefixedKeys = keys.map((key) => this.accountId + key);
+    return this.transaction
+      .selectFrom('records')
+      .select(['key', 'version', 'lastUploads', 'json'])
+      .where(ACCOUNT_AND_KEY, '=', sql<string>`any(${prefixedKeys})`)
       .execute();
   }
 
-  async readPageAfter(cursor: number): Promise<RecordRow[]> {
-    const rows = await this.selectRows()
+  /** `rows` holds every row whose version is above `cursor` and at most `endVersion`. */
+  async readPage(cursor: number, lastVersion: number) {
+    const maxVersion = Math.min(cursor + MAX_PAGE_VERSION_SPAN, lastVersion);
+    if (cursor === maxVersion) return { rows: [], endVersion: cursor };
+    const candidateRows = await this.transaction
+      .selectFrom('records')
+      .select(['key', 'version', 'json'])
+      .where('accountId', '=', this.accountId)
       .where('version', '>', cursor)
+      .where('version', '<=', maxVersion)
       .orderBy('version')
       .limit(MAX_PAGE_RECORD_COUNT)
       .execute();
-    return takePage(rows, (row) => row.json.length);
+    const rows = takePage(candidateRows, (row) => row.json.length);
+    return { rows, endVersion: rows.at(-1)?.version ?? maxVersion };
   }
 
   async writeRows(rows: RecordRow[], totals: AccountTotals): Promise<void> {
@@ -58,19 +74,12 @@ export class RecordRepository {
       .insertInto('records')
       .values(rows.map((row) => ({ ...row, accountId: this.accountId })))
       .onConflict((conflict) =>
-        conflict.columns(['accountId', 'key']).doUpdateSet(({ ref }) => ({
+        conflict.expression(ACCOUNT_AND_KEY).doUpdateSet(({ ref }) => ({
           version: ref('excluded.version'),
           lastUploads: ref('excluded.lastUploads'),
           json: ref('excluded.json'),
         })),
       )
       .execute();
-  }
-
-  private selectRows() {
-    return this.transaction
-      .selectFrom('records')
-      .select(['key', 'version', 'lastUploads', 'json'])
-      .where('accountId', '=', this.accountId);
   }
 }

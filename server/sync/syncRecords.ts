@@ -40,9 +40,8 @@ export function syncRecords(
     // A cursor past the last version means that the database was restored from a backup.
     const cursor = request.cursor > totals.lastVersion ? 0 : request.cursor;
     // Reading before writing keeps the client's own changes out of the page.
-    const page = cursor < totals.lastVersion ? await repository.readPageAfter(cursor) : [];
-    const pageEndVersion = page.at(-1)?.version ?? totals.lastVersion;
-    const hasMore = pageEndVersion < totals.lastVersion;
+    const page = await repository.readPage(cursor, totals.lastVersion);
+    const hasMore = page.endVersion < totals.lastVersion;
 
     const uploadedKeys = new Set(uploads.map(({ key }) => key));
     const storedRows = await repository.findRows([...uploadedKeys]);
@@ -50,9 +49,9 @@ export function syncRecords(
     const merge = mergeUploads(uploads, storedRows, totals, context);
     await repository.writeRows(merge.changedRows, merge.totals);
 
-    const rows = [...page.filter(({ key }) => !uploadedKeys.has(key)), ...merge.correctedRows];
+    const rows = [...page.rows.filter(({ key }) => !uploadedKeys.has(key)), ...merge.correctedRows];
     return {
-      cursor: hasMore ? pageEndVersion : merge.totals.lastVersion,
+      cursor: hasMore ? page.endVersion : merge.totals.lastVersion,
       hasMore,
       changes: rows.map((row) => JSON.parse(row.json)),
       rejections: [...rejections, ...merge.rejections],

@@ -130,6 +130,17 @@ describe('the cursor', () => {
     ]);
   });
 
+  test('crosses a long range of superseded versions', async () => {
+    await api.runQuery(`update accounts set last_version = 2000 where id = '${first.account.id}'`);
+    await api.syncChanges(first, [createCounterChange(33)]);
+
+    const emptyPage = await api.syncChanges(second);
+    expect([emptyPage, await api.syncChanges(second, [], emptyPage.cursor)]).toMatchObject([
+      { hasMore: true, changes: [] },
+      { hasMore: false, changes: [createCounterChange(33)] },
+    ]);
+  });
+
   test('misses nothing while two processes commit concurrently', async () => {
     const changes = createTallyChanges(60);
     let isWriting = true;

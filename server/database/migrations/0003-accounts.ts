@@ -35,9 +35,10 @@ export async function createAccountTables(database: Kysely<unknown>): Promise<vo
       version integer not null,
       last_uploads jsonb not null,
       json text not null,
-      primary key (account_id, key)
+      primary key (account_id, version)
     )`.execute(database);
-  await sql`create index on records (account_id, version)`.execute(database);
+  // With a two-column index and stale statistics, the planner scans the whole account to find one key.
+  await sql`create unique index on records ((account_id::text || key))`.execute(database);
 
   await sql`
     create table purchases (

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_LABEL_LENGTH, REF_TYPES } from '../counter/dhikrId';
 import { getRunStartDate } from '../counter/tally';
 import { isIsoDate } from '../dates';
+import { MAX_DUA_ID_LENGTH } from '../duas/records';
 
 // Wide enough for a device whose clock is wrong, and narrow enough for date arithmetic.
 const MIN_DATE = '1969-01-01';
@@ -21,7 +22,10 @@ export const dateSchema = z.iso
 export const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
 
 /** A UUID or a dua's id. `constructor` is excluded because record tables are plain objects. */
-export const slugSchema = z.string().regex(/^(?!constructor$)[a-z\d-]{1,60}$/);
+export const slugSchema = z
+  .string()
+  .max(MAX_DUA_ID_LENGTH)
+  .regex(/^(?!constructor$)[a-z\d-]+$/);
 
 export const dhikrRefSchema = z.object({
   dhikrId: z.templateLiteral([z.enum(REF_TYPES), ':', z.string().max(MAX_REF_ID_LENGTH)]),

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MAX_DUA_ID_LENGTH } from '../duas/records';
+import { parseAshirRef } from '../memorisation/ashir';
 import {
   CUSTOM_FIELD_MAX_LENGTHS,
   getMemoRecordId,
@@ -12,9 +14,8 @@ import { baseRecordSchema, createIntegerSchema, dateSchema, slugSchema } from '.
 import { isExistingVerse } from './verseCounts';
 
 function isVerseRange(ref: string): boolean {
-  if (!/^\d{1,3}:\d{1,3}(-\d{1,3})?$/.test(ref)) return false;
-  const [surah = 0, fromAyah = 0, toAyah = fromAyah] = ref.split(/[:-]/).map(Number);
-  return fromAyah >= 1 && fromAyah <= toAyah && isExistingVerse({ surah, ayah: toAyah });
+  const range = parseAshirRef(ref);
+  return range !== null && isExistingVerse({ surah: range.surah, ayah: range.toAyah });
 }
 
 function isValidRef({ source, ref }: MemoTextRef): boolean {
@@ -27,7 +28,7 @@ export const memoRecordSchema: z.ZodType<MemoRecord> = baseRecordSchema
   .extend({
     id: z.string(),
     source: z.enum(MEMO_SOURCES),
-    ref: z.string(),
+    ref: z.string().max(MAX_DUA_ID_LENGTH),
     level: z.literal(LEVELS),
     intervalDays: createIntegerSchema({ min: 0, max: MAX_INTERVAL_DAYS }),
     ease: z.number().min(EASE_RANGE.min).max(EASE_RANGE.max),
