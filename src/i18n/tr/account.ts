@@ -28,12 +28,12 @@ export const account = {
     changeEmail: 'Adresi değiştir',
   },
   merge: {
-    title: 'Kayıtlar birleştirilsin mi?',
+    title: 'Birleştirilsin mi?',
     previousOwner: 'Bu telefondaki kayıtlar başka bir hesaba ait:',
     message:
       'Birleştirirseniz şimdi girdiğiniz hesaba da eklenirler. Birleştirmezseniz bu telefondan silinirler; önceki hesaba eşitlenmiş olanlar orada kalır.',
     confirm: 'Birleştir',
-    unsynced: 'Önceki hesaba henüz eşitlenmemiş kayıtlar var. Telefondan silerseniz bunlar geri getirilemez.',
+    unsynced: 'Bazıları eşitlenmedi; silerseniz geri getirilemez.',
     discard: 'Telefondan sil',
   },
   sync: {

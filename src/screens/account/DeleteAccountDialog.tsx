@@ -35,7 +35,9 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
       ]}
     >
       {errorMessage && <Banner isError icon="alert-circle" message={errorMessage} />}
-      <Text centered>{t('deletion.message')}</Text>
+      <Text maxScale={1.5} centered>
+        {t('deletion.message')}
+      </Text>
       <Text variant="caption" tone="soft" centered>
         {t('deletion.subscription')}
       </Text>

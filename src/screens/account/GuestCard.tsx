@@ -14,7 +14,7 @@ export function GuestCard() {
       <Text role="heading" variant="title" centered>
         {t('guest.title')}
       </Text>
-      <Text tone="soft" size={14} maxScale={1.6} centered>
+      <Text tone="soft" size={14} maxScale={1.4} centered>
         {t('guest.message')}
       </Text>
       <Button icon="email-outline" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />

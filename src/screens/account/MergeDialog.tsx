@@ -67,10 +67,10 @@ export function MergeDialog({ session, previousOwner, onComplete, onCancel }: Me
         {t('merge.previousOwner')}
       </Text>
       <EmailAddress email={previousOwner.email} />
+      {hasUnsyncedRecords && <Banner icon="cloud-alert" message={t('merge.unsynced')} />}
       <Text size={14} maxScale={1.5} tone="soft" centered>
         {t('merge.message')}
       </Text>
-      {hasUnsyncedRecords && <Banner icon="cloud-alert" message={t('merge.unsynced')} />}
     </Dialog>
   );
 }

@@ -25,7 +25,9 @@ export function SignOutDialog({ onClose }: { onClose(): void }) {
         <Button key="confirm" label={t('signOut.title')} onPress={confirmSignOut} />,
       ]}
     >
-      <Text centered>{t('signOut.message')}</Text>
+      <Text maxScale={1.5} centered>
+        {t('signOut.message')}
+      </Text>
     </Dialog>
   );
 }

@@ -54,7 +54,7 @@ export function SyncCard({ email }: { email: string }) {
         <Text variant="title" centered>
           {t(`sync.${status}`)}
         </Text>
-        <Text testID="last-synced" variant="caption" tone="soft" centered>
+        <Text testID="last-synced" variant="caption" maxScale={1.4} tone="soft" centered>
           {lastSyncedAt === null
             ? t('sync.never')
             : t('sync.lastSynced', { time: formatTimestamp(lastSyncedAt) })}
