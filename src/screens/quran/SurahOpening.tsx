@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card - FRAME_INSET,
   },
-  titles: { flex: 1, paddingBottom: 8 },
+  titles: { flex: 1, paddingTop: 4, paddingBottom: 8 },
 });

@@ -5,15 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MeaningEdition, Verse } from '../../domain/quran/types';
 import { formatVerseKey } from '../../domain/quran/verseKey';
+import { formatShareableText } from '../../domain/shareableText';
 import { useFormat } from '../../i18n/useFormat';
+import { useServices } from '../../services/context';
+import { useAppSelector } from '../../state/hooks';
+import { selectLayers } from '../../state/settings';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, useTheme } from '../../ui/theme/context';
 import { RADIUS } from '../../ui/theme/tokens';
+import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { ShareDialog } from '../shared/ShareDialog';
 import { BookmarkButton } from './BookmarkButton';
 import { EditionDialog } from './EditionChoice';
-import { useVerseSharing } from './useVerseSharing';
+import { createShareableVerse } from './shareableVerse';
 import { VerseButton } from './VerseButton';
 
 const GRADIENT_START = { x: 0, y: 0 };
@@ -30,9 +35,22 @@ export function VerseBar({ verse, edition }: VerseBarProps) {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const { palette, scheme } = useTheme();
-  const { createShareableText, copyVerse } = useVerseSharing(verse);
+  const { sharing } = useServices();
+  const settings = useAppSelector((state) => state.settings);
   const [dialog, setDialog] = useState<'share' | 'edition' | null>(null);
   const closeDialog = () => setDialog(null);
+
+  /** Copies the layers that the reader shows. */
+  async function copyVerse(): Promise<void> {
+    const text = formatShareableText(createShareableVerse(verse, settings), selectLayers({ settings }));
+    try {
+      await sharing.copyText(text);
+      showToast(t('verse.copied'));
+    } catch {
+      showToast(t('verse.copyFailed'));
+    }
+  }
+
   return (
     <SurfaceContext value="accent">
       <LinearGradient
@@ -71,7 +89,9 @@ export function VerseBar({ verse, edition }: VerseBarProps) {
         <VerseButton icon="share-variant" label={t('verse.share')} onPress={() => setDialog('share')} />
         <BookmarkButton verse={verse} />
       </LinearGradient>
-      {dialog === 'share' && <ShareDialog text={createShareableText()} onClose={closeDialog} />}
+      {dialog === 'share' && (
+        <ShareDialog text={createShareableVerse(verse, settings)} onClose={closeDialog} />
+      )}
       {dialog === 'edition' && <EditionDialog onClose={closeDialog} />}
     </SurfaceContext>
   );

@@ -12,9 +12,9 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export function BrowseList<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       {...listProps}
       tabIndex={0}
-      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       indicatorStyle="white"

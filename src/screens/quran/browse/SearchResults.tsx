@@ -17,6 +17,9 @@ import { LayerPreviewRow } from './LayerPreviewRow';
 import { SurahRow } from './SurahRow';
 import { VersePreviewRow } from './VersePreviewRow';
 
+// Every keystroke redraws the rows, so few are kept outside the viewport.
+const DRAW_DISTANCE = 50;
+
 type ResultRow =
   | { kind: 'error'; error: SearchError }
   | { kind: 'reference'; verseKey: VerseKey }
@@ -99,6 +102,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       ref={listRef}
       testID="quran-results"
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
       ListEmptyComponent={

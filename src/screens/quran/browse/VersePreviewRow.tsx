@@ -29,11 +29,15 @@ export function VersePreviewRow({ verse, meaning, highlights = [], control }: Ve
   const { mark } = useColors();
   const { surah, ayah } = verse;
   const spans = createExcerpt(meaning?.text ?? verse.arabic, highlights).map(
-    ({ text, isHighlighted }, index) => (
-      <NativeText key={index} style={isHighlighted && { color: mark }}>
-        {meaning ? text : <ArabicRuns arabic={text} />}
-      </NativeText>
-    ),
+    ({ text, isHighlighted }, index) => {
+      if (isHighlighted)
+        return (
+          <NativeText key={index} style={{ color: mark }}>
+            {text}
+          </NativeText>
+        );
+      return meaning ? text : <ArabicRuns key={index} arabic={text} />;
+    },
   );
   return (
     <View testID={`preview-${formatVerseKey(verse)}`} style={styles.row}>
