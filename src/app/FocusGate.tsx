@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Provider } from 'react-redux';
 import { useAppStore } from '../state/hooks';
+import { ScreenVisibility } from './coveredScreens';
 
 /**
  * Mounts a screen when it is first focused, and withholds store updates from it while it is covered.
@@ -36,5 +37,9 @@ function FocusGate({ children }: { children: ReactNode }) {
 }
 
 export function renderFocusGate({ children }: { children: ReactNode }) {
-  return <FocusGate>{children}</FocusGate>;
+  return (
+    <FocusGate>
+      <ScreenVisibility>{children}</ScreenVisibility>
+    </FocusGate>
+  );
 }

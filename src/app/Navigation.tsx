@@ -1,18 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ComponentType, useState } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { type StackParams, stackRoutes } from '../screens/routes';
 import { NotFoundScreen } from '../screens/shared/NotFoundScreen';
 import { useServices } from '../services/context';
 import { useAppStore } from '../state/hooks';
 import { useTheme } from '../ui/theme/context';
+import { getCoveringOptions } from './coveredScreens';
 import { renderFocusGate } from './FocusGate';
 import { createLinking, getInitialState } from './links';
 import { Tabs } from './Tabs';
-
-// The default on phones. In the browser it takes hidden tabs out of the layout and the focus order too.
-enableScreens();
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -36,7 +33,7 @@ export function Navigation({ launchPath }: { launchPath: string | null }) {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
-          ...(isMotionReduced && { animation: 'none' }),
+          ...getCoveringOptions(isMotionReduced),
         }}
       >
         <Stack.Screen name="Tabs" component={LazyTabs} />
