@@ -21,6 +21,23 @@ test('continuing opens the saved page', async ({ app, page }) => {
   await expect(page).toHaveURL('/mushaf/42');
 });
 
+test('a resumed surah can be restarted', async ({ app, page }) => {
+  await app.launch('/quran/2', seedPosition('surah:2', 'surah'));
+  await page.getByRole('button', { name: 'Başa dön' }).click();
+  await expectVerseAtTop(page, '2:1');
+});
+
+test('the surah list keeps its scroll position while another tab is open', async ({ app, page }) => {
+  await app.launch('/quran');
+  await page.getByTestId('surah-2').hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(page.getByTestId('surah-38')).toBeInViewport();
+  await page.getByRole('tab', { name: 'Daha' }).click();
+  await expect(page.getByTestId('quran-search')).toBeHidden();
+  await page.getByRole('tab', { name: 'Kur’an' }).click();
+  await expect(page.getByTestId('surah-38')).toBeInViewport();
+});
+
 test('an expanded juz opens at one of its surahs', async ({ app, page }) => {
   await app.launch('/quran');
   await page.getByRole('tab', { name: 'Cüz' }).click();

@@ -116,7 +116,7 @@ test('a link without a verse resumes where scrolling stopped', async ({ app, pag
   await app.launch('/quran/2');
   await scrollDownToVerse(page, '2:7');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/ayah\W+7\b/);
-  await page.reload();
+  await page.goto('/quran/2');
   await expectVerseAtTop(page, '2:7');
 });
 

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Layers } from '../../domain/settings';
 import type { ShareableText } from '../../domain/shareableText';
+import { useAppSelector } from '../../state/hooks';
 import { Icon } from '../../ui/Icon';
 import { LayeredText } from '../../ui/LayeredText';
 import { Ornament } from '../../ui/Ornament';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, ThemeContext, useTheme } from '../../ui/theme/context';
+import { createPalette } from '../../ui/theme/palette';
 import { RADIUS } from '../../ui/theme/tokens';
 
 const TEXT_SCALE = 0.85;
@@ -20,13 +22,16 @@ interface SharePictureProps {
   ref: Ref<View>;
 }
 
-/** The view that is captured as a PNG. It ignores the system text size, which is the sender's own preference. */
+/** The view that is captured as a PNG. It ignores the sender's dark theme and text size. */
 export function SharePicture({ text, layers, ref }: SharePictureProps) {
   const { t } = useTranslation('common');
   const theme = useTheme();
-  const { palette } = theme;
+  const palette = createPalette(
+    useAppSelector((state) => state.settings.accent),
+    'light',
+  );
   return (
-    <ThemeContext value={{ ...theme, fontScale: 1 }}>
+    <ThemeContext value={{ ...theme, palette, scheme: 'light', fontScale: 1 }}>
       <View ref={ref} collapsable={false} testID="share-picture">
         <LinearGradient colors={[palette.headerInset, palette.deep]} style={styles.frame}>
           <SurfaceContext value="paper">

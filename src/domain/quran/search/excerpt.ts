@@ -1,29 +1,36 @@
 import type { TextRange } from './fullText';
 
 const LEADING_CONTEXT_LENGTH = 40;
+const EXCERPT_LENGTH = 120;
+// A pause mark is not a word, so it stays with the word before it.
+const SPACE_BEFORE_WORD = / [^\u06D6-\u06DC\u06E9]/;
 
 export interface ExcerptSpan {
   text: string;
   isHighlighted: boolean;
 }
 
-/** The offset of the first word inside the leading context. A pause mark is not a word. */
-function findExcerptStart(text: string, highlightStart: number): number {
-  const contextStart = highlightStart - LEADING_CONTEXT_LENGTH;
-  if (contextStart <= 0) return 0;
-  const spaceOffset = text.slice(contextStart, highlightStart).search(/ [^\u06D6-\u06DC\u06E9]/);
-  return spaceOffset === -1 ? highlightStart : contextStart + spaceOffset + 1;
+/** The offset of the first space between two words from `fromOffset` on, or the length of `text`. */
+function findWordBreak(text: string, fromOffset: number): number {
+  const distance = text.slice(fromOffset).search(SPACE_BEFORE_WORD);
+  return distance === -1 ? text.length : fromOffset + distance;
 }
 
-/** Splits `text` at `highlights`. A long lead-in becomes an ellipsis, so that a short row shows the first match. */
+/** A few lines of whole words around the first highlight. An ellipsis marks each omission. */
 export function createExcerpt(text: string, highlights: readonly TextRange[]): ExcerptSpan[] {
-  let offset = findExcerptStart(text, highlights[0]?.start ?? 0);
-  const spans = offset > 0 ? [{ text: '… ', isHighlighted: false }] : [];
-  for (const { start, end } of highlights) {
+  const firstStart = highlights[0]?.start ?? 0;
+  const contextStart = firstStart - LEADING_CONTEXT_LENGTH;
+  const excerptStart = contextStart > 0 ? Math.min(findWordBreak(text, contextStart) + 1, firstStart) : 0;
+  const excerptEnd = findWordBreak(text, excerptStart + EXCERPT_LENGTH);
+
+  const spans = excerptStart > 0 ? [{ text: '… ', isHighlighted: false }] : [];
+  let offset = excerptStart;
+  for (const { start, end } of highlights.filter((highlight) => highlight.end <= excerptEnd)) {
     spans.push({ text: text.slice(offset, start), isHighlighted: false });
     spans.push({ text: text.slice(start, end), isHighlighted: true });
     offset = end;
   }
-  spans.push({ text: text.slice(offset), isHighlighted: false });
+  spans.push({ text: text.slice(offset, excerptEnd), isHighlighted: false });
+  if (excerptEnd < text.length) spans.push({ text: '\u00A0…', isHighlighted: false });
   return spans.filter((span) => span.text !== '');
 }

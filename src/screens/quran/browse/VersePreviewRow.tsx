@@ -49,20 +49,11 @@ export function VersePreviewRow({ verse, meaning, highlights = [], control }: Ve
           </Text>
         </View>
         {meaning ? (
-          <Text
-            size={14}
-            maxScale={1.5}
-            tone="soft"
-            direction="ltr"
-            accessibilityLanguage="tr"
-            numberOfLines={3}
-          >
+          <Text size={14} maxScale={1.5} tone="soft" direction="ltr" accessibilityLanguage="tr">
             {spans}
           </Text>
         ) : (
-          <ArabicText size={20} numberOfLines={2}>
-            {spans}
-          </ArabicText>
+          <ArabicText size={20}>{spans}</ArabicText>
         )}
       </Touchable>
       {control}

@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getPage } from '../../../content/quran';
 import { PAGE_COUNT } from '../../../domain/quran/mushaf';
+import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { DirectionView } from '../../../ui/direction';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/context';
+import { Touchable } from '../../../ui/Touchable';
 import { GoToField } from '../GoToField';
 
 /** Turns the pages from right to left in both languages. */
@@ -13,8 +18,11 @@ export function PageControls({ page, onPageChange }: { page: number; onPageChang
   const { t } = useTranslation(['quran', 'common']);
   const [isDialogOpen, setDialogOpen] = useState(false);
   const closeDialog = () => setDialogOpen(false);
+  const { joinDetails } = useFormat();
+  const { palette, direction } = useTheme();
+  const { juz, hizb } = getPage(page);
   // Icon mirrors chevrons in the Arabic interface.
-  const isMirrored = useTheme().direction === 'rtl';
+  const isMirrored = direction === 'rtl';
 
   function jumpToPage(nextPage: number): void {
     closeDialog();
@@ -32,13 +40,21 @@ export function PageControls({ page, onPageChange }: { page: number; onPageChang
         onPress={() => onPageChange(page - 1)}
         style={styles.turn}
       />
-      <Button
-        variant="plain"
-        icon="unfold-more-horizontal"
-        label={t('mushaf.page', { page })}
+      <Touchable
         accessibilityHint={t('goTo.page')}
         onPress={() => setDialogOpen(true)}
-      />
+        style={styles.position}
+      >
+        <DirectionView style={styles.page}>
+          <Text variant="heading" maxScale={1.2} tone="action">
+            {t('mushaf.page', { page })}
+          </Text>
+          <Icon name="menu-down" color={palette.action} />
+        </DirectionView>
+        <Text variant="caption" maxScale={1.2} tone="soft">
+          {joinDetails(t('juzNumber', { juz }), t('hizbNumber', { hizb }))}
+        </Text>
+      </Touchable>
       <Button
         iconOnly
         variant="primary"
@@ -71,5 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
+  position: { flex: 1, alignItems: 'center' },
+  page: { flexDirection: 'row', alignItems: 'center' },
   turn: { width: 64 },
 });

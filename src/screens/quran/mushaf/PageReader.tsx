@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPage, getVerse } from '../../../content/quran';
 import type { Verse } from '../../../domain/quran/types';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAppDispatch } from '../../../state/hooks';
 import { savePosition } from '../../../state/quran/positions';
 import { StackScreen } from '../../../ui/StackScreen';
@@ -13,21 +12,20 @@ import { useKeepAwake } from '../../shared/useKeepAwake';
 import { HeaderAction } from '../HeaderAction';
 import { useQuranLabels } from '../useQuranLabels';
 import { PageControls } from './PageControls';
-import { Pager } from './Pager';
+import { PageSwiper } from './PageSwiper';
 import { PageText } from './PageText';
 import { SelectedVersePanel } from './SelectedVersePanel';
 
 /** Reads the mushaf page by page. A tap on a verse shows its meaning and its bar. */
 export function PageReader({ page, onPageChange }: { page: number; onPageChange(page: number): void }) {
   const { t } = useTranslation('quran');
-  const { joinDetails } = useFormat();
   const { getSurahName } = useQuranLabels();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [tappedVerse, setTappedVerse] = useState<Verse | null>(null);
-  const { juz, hizb, segments } = getPage(page);
+  const [{ surah, fromAyah }] = getPage(page).segments;
   const selectedVerse = tappedVerse?.page === page ? tappedVerse : null;
-  const currentVerse = selectedVerse ?? getVerse({ surah: segments[0].surah, ayah: segments[0].fromAyah });
+  const currentVerse = selectedVerse ?? getVerse({ surah, ayah: fromAyah });
   useKeepAwake();
 
   useEffect(() => {
@@ -43,7 +41,6 @@ export function PageReader({ page, onPageChange }: { page: number; onPageChange(
   return (
     <StackScreen
       title={getSurahName(currentVerse.surah)}
-      subtitle={joinDetails(t('juzNumber', { juz }), t('hizbNumber', { hizb }))}
       actions={
         <View style={styles.actions}>
           <TextSizeButtons setting="fontScale" />
@@ -51,7 +48,7 @@ export function PageReader({ page, onPageChange }: { page: number; onPageChange(
         </View>
       }
     >
-      <Pager
+      <PageSwiper
         page={page}
         onPageChange={onPageChange}
         renderPage={(number) => (

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { getDhikr } from '../../../content/dhikr';
@@ -6,7 +6,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';
 import { selectLayers } from '../../../state/settings';
 import { StackScreen } from '../../../ui/StackScreen';
-import { showToast } from '../../../ui/toast';
 import { ReadingToolbar } from '../../shared/ReadingToolbar';
 import { useKeepAwake } from '../../shared/useKeepAwake';
 import { useOpenCounter } from '../../shared/useOpenCounter';
@@ -15,6 +14,7 @@ import { SurahCardDialog } from '../SurahCardDialog';
 import { useMeaningEdition } from '../useMeaningEdition';
 import { useQuranLabels } from '../useQuranLabels';
 import { ReaderOptionsDialog } from './ReaderOptionsDialog';
+import { RestartButton } from './RestartButton';
 import { type ReaderRequest, useReaderPosition } from './useReaderPosition';
 import { VerseList } from './VerseList';
 
@@ -26,21 +26,16 @@ const TOOLBAR = <ReadingToolbar />;
 export function VerseReader({ request }: { request: ReaderRequest }) {
   const { t } = useTranslation('quran');
   const { joinDetails } = useFormat();
-  const { getSurahName, formatVerse } = useQuranLabels();
+  const { getSurahName } = useQuranLabels();
   const openCounter = useOpenCounter();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const layers = useAppSelector(selectLayers);
   const scale = useAppSelector((state) => state.settings.fontScale);
   const edition = useMeaningEdition();
-  const { verses, verse, jumpCount, resumedVerse, jumpToVerse, trackScroll } = useReaderPosition(request);
+  const { verses, verse, jumpCount, isJustResumed, jumpToVerse, trackScroll } = useReaderPosition(request);
   const [dialog, setDialog] = useState<'card' | 'options' | null>(null);
   const closeDialog = () => setDialog(null);
   useKeepAwake();
-
-  const resumeMessage = resumedVerse && t('continueAt', { verse: formatVerse(resumedVerse) });
-  useEffect(() => {
-    if (resumeMessage) showToast(resumeMessage, { label: t('reader.restart'), onPress: () => jumpToVerse() });
-  }, [resumeMessage, jumpToVerse, t]);
 
   return (
     <StackScreen
@@ -80,6 +75,7 @@ export function VerseReader({ request }: { request: ReaderRequest }) {
         initialVerse={verse}
         onScroll={trackScroll}
       />
+      {isJustResumed && <RestartButton onPress={() => jumpToVerse()} />}
       {dialog === 'card' && <SurahCardDialog surah={verse.surah} onClose={closeDialog} />}
       {dialog === 'options' && (
         <ReaderOptionsDialog

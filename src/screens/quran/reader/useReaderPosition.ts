@@ -37,9 +37,6 @@ export function useReaderPosition(request: ReaderRequest) {
   const [initialVerse] = useState(() =>
     findVerseOrFirst(verses, request.verse ?? selectResumePosition(store.getState(), scope)),
   );
-  const [resumedVerse] = useState(
-    request.verse === undefined && initialVerse !== verses[0] ? initialVerse : null,
-  );
   const [position, setPosition] = useState<Position>({ verse: initialVerse, finished: false, jumpCount: 0 });
 
   /** Without `key`, jumps to the first verse. */
@@ -73,12 +70,7 @@ export function useReaderPosition(request: ReaderRequest) {
     store.dispatch(savePosition(scope, position.verse, { finished: position.finished }));
   }, [store, scope, position]);
 
-  return {
-    verses,
-    verse: position.verse,
-    jumpCount: position.jumpCount,
-    resumedVerse,
-    jumpToVerse,
-    trackScroll,
-  };
+  const { verse, jumpCount } = position;
+  const isJustResumed = request.verse === undefined && verse === initialVerse && verse !== verses[0];
+  return { verses, verse, jumpCount, isJustResumed, jumpToVerse, trackScroll };
 }

@@ -49,14 +49,14 @@ function Slide({ page, isCurrent, position, width, onRelease, children }: SlideP
   );
 }
 
-interface PagerProps {
+interface PageSwiperProps {
   page: number;
   onPageChange(page: number): void;
   renderPage(page: number): ReactNode;
 }
 
 /** Shows `page`, with its two neighbours ready beside it. */
-export function Pager({ page, onPageChange, renderPage }: PagerProps) {
+export function PageSwiper({ page, onPageChange, renderPage }: PageSwiperProps) {
   const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
   const duration = useTheme().isMotionReduced ? 0 : TURN_DURATION_MS;
   const position = useSharedValue(page);
@@ -79,7 +79,7 @@ export function Pager({ page, onPageChange, renderPage }: PagerProps) {
   }
 
   return (
-    <View style={styles.pager}>
+    <View style={styles.viewport}>
       {pages.map((number) => (
         <Slide
           key={number}
@@ -96,4 +96,4 @@ export function Pager({ page, onPageChange, renderPage }: PagerProps) {
   );
 }
 
-const styles = StyleSheet.create({ pager: { flex: 1, overflow: 'hidden' }, content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ viewport: { flex: 1, overflow: 'hidden' }, content: { flexGrow: 1 } });
