@@ -147,7 +147,7 @@ export const prayer = {
     restoreOfficial: 'العودة إلى التقويم الرسمي',
     calendar: 'التقويم المنزَّل',
     storedUntil: 'جاهز حتى {{date}}',
-    notStored: 'لم يُنزَّل التقويم بعد',
+    notStored: 'لم يُنزَّل التقويم الحالي بعد',
     downloadedOn: 'آخر تنزيل: {{date}}',
     download: 'تحديث الآن',
     downloaded: 'حُدّث التقويم.',

@@ -136,7 +136,7 @@ export const prayer = {
     restoreOfficial: 'Diyanet takvimine dön',
     calendar: 'İndirilen takvim',
     storedUntil: '{{date}} tarihine kadar hazır',
-    notStored: 'Takvim henüz indirilmedi',
+    notStored: 'Güncel takvim indirilmedi',
     downloadedOn: 'Son indirme: {{date}}',
     download: 'Şimdi güncelle',
     downloaded: 'Takvim güncellendi.',

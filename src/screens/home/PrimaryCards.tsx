@@ -1,38 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { toHijri } from '../../domain/hijri/calendar';
 import type { PrayerDay } from '../../domain/prayer/types';
 import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { IconTile, Row } from '../../ui/Row';
+import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
 import { MissingTimes } from '../shared/MissingTimes';
 import { ResumeCard } from '../shared/ResumeCard';
 import { useDayOverview } from '../shared/useDayOverview';
 import { useNow } from '../shared/useNow';
 import { SequenceCard } from './SequenceCard';
 
-/** The cards that must be visible without scrolling. */
+/** The cards for this time of day, and the last dhikr. */
 export function PrimaryCards() {
   const overview = useDayOverview(useNow());
-  if (!overview?.next) {
-    // The explanation is tall, so the last dhikr goes above it.
-    return (
-      <>
-        <ResumeCard />
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const areTimesMissing = !overview?.next;
+  // In both cases the other cards would push the last dhikr off the screen.
+  const isResumeFirst = isCompact || areTimesMissing;
+  return (
+    <>
+      {isResumeFirst && <ResumeCard />}
+      {areTimesMissing && (
         <Card style={styles.missingTimes}>
           <MissingTimes />
         </Card>
-        <SequenceCard />
-      </>
-    );
-  }
-  return (
-    <>
-      {overview.fastingTime && <FastCard day={overview.fastingTime.day} />}
+      )}
+      {overview?.fastingTime && <FastCard day={overview.fastingTime.day} />}
       <SequenceCard />
-      <ResumeCard />
+      {!isResumeFirst && <ResumeCard />}
     </>
   );
 }

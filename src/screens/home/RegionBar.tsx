@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IsoDate } from '../../domain/dates';
 import type { HijriDate } from '../../domain/hijri/calendar';
 import { formatHijriDate, formatRegionName } from '../../i18n/prayerFormat';
@@ -11,10 +11,12 @@ import { settingsChanged } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme/context';
+import { useColors, useTheme } from '../../ui/theme/context';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
+/** The window width at which most pairs of dates fit one line, at the default text size. */
+const MIN_SINGLE_LINE_WIDTH = 360;
 
 function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
@@ -26,7 +28,7 @@ export function RegionBar({ date, hijriDate }: { date: IsoDate; hijriDate: Hijri
   const { language, formatDate, joinDetails } = useFormat();
   const navigation = useNavigation();
   const region = useAppSelector(selectRegion);
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH * useTheme().fontScale;
   const dates = [formatDate(date, { withWeekday: true }), formatHijriDate(hijriDate, language)];
   return (
     <View style={styles.bar}>
