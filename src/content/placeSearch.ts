@@ -17,3 +17,8 @@ export function searchPlaces(query: string, scope: PlaceScope): NamedRegion[] {
   // The matches by an alias, and those over the result limit, follow.
   return [...new Set([...bestMatches, ...matches])];
 }
+
+/** Builds the search indexes, so that the first typed letter does not wait for them. */
+export function preparePlaceSearch(): void {
+  searchPlaces('', 'turkey');
+}

@@ -103,7 +103,10 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
   );
 }
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'testID'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onFocus' | 'onSubmitEditing' | 'testID'
+> {
   /** Shown as the placeholder. */
   label: string;
   value: string;

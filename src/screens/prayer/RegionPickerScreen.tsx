@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLACE_SCOPES, type PlaceScope, searchPlaces } from '../../content/placeSearch';
+import { PLACE_SCOPES, type PlaceScope, preparePlaceSearch, searchPlaces } from '../../content/placeSearch';
 import { listProvinces, listSuggestedCities } from '../../content/regions';
 import { sortByName } from '../../domain/regions/sortByName';
 import type { NamedRegion } from '../../domain/regions/types';
@@ -65,7 +65,14 @@ export function RegionPickerScreen({ navigation, route: { params } }: ScreenProp
     <StackScreen
       title={t('picker.title')}
       surface="deep"
-      toolbar={<SearchField label={t('picker.search')} value={typedQuery} onChangeText={setTypedQuery} />}
+      toolbar={
+        <SearchField
+          label={t('picker.search')}
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+          onFocus={preparePlaceSearch}
+        />
+      }
     >
       {query === '' ? browseList : <SearchResults query={query} scope={scope} emptyAction={locateButton} />}
     </StackScreen>
