@@ -64,8 +64,8 @@ const CREDIT_GROUPS: CreditGroup[] = [
     id: 'times',
     icon: 'clock-outline',
     credits: [
-      { id: 'diyanet', links: [{ label: 'diyanet.gov.tr', url: 'https://namazvakitleri.diyanet.gov.tr' }] },
-      { id: 'calculation', notice: 'Adhan. Copyright © Batoul Apps. MIT License.' },
+      { id: 'diyanet', links: [{ label: 'Diyanet', url: 'https://namazvakitleri.diyanet.gov.tr' }] },
+      { id: 'calculation', notice: 'Adhan. Copyright © 2016 Batoul Apps. MIT License.' },
       {
         id: 'adhanRecording',
         notice: '“Beautiful adhan”, Adam-synagda. CC0 1.0.',
