@@ -1,6 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, useEffect, useState } from 'react';
 import { type StackParams, stackRoutes } from '../screens/routes';
 import { NotFoundScreen } from '../screens/shared/NotFoundScreen';
 import { useServices } from '../services/context';
@@ -8,20 +8,25 @@ import { useAppStore } from '../state/hooks';
 import { useTheme } from '../ui/theme/context';
 import { getCoveringOptions } from './coveredScreens';
 import { renderFocusGate } from './FocusGate';
-import { createLinking, getInitialState } from './links';
+import { getInitialState, linking, openPath } from './links';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackParams>();
 
 export function Navigation({ launchPath }: { launchPath: string | null }) {
-  const services = useServices();
+  const { notificationLinks } = useServices();
   const store = useAppStore();
   const { palette, direction, isMotionReduced } = useTheme();
-  const [linking] = useState(() => createLinking(services));
+  const navigationRef = useNavigationContainerRef<StackParams>();
   const [initialState] = useState(() => getInitialState(launchPath, store.getState()));
+  useEffect(
+    () => notificationLinks.subscribe((path) => openPath(navigationRef, path)),
+    [notificationLinks, navigationRef],
+  );
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       initialState={initialState}
       direction={direction}

@@ -1,4 +1,5 @@
 import type { Services } from '../services/types';
+import { syncAccount } from '../state/account/syncAccount';
 import { syncNotifications } from '../state/notifications/scheduler';
 import { refreshCalendar } from '../state/prayer/calendarActions';
 import type { AppStore, AppThunk } from '../state/types';
@@ -8,7 +9,7 @@ function refreshInBackground(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { flushStorage }) => {
     // The stored days are scheduled first, in case the system ends the task during a slow download.
     await dispatch(syncNotifications());
-    await dispatch(refreshCalendar());
+    await Promise.all([dispatch(refreshCalendar()), dispatch(syncAccount())]);
     await Promise.all([flushStorage(), dispatch(syncNotifications()), dispatch(publishWidgets())]);
   };
 }

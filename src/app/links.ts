@@ -1,4 +1,10 @@
-import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { type StackParams, stackRoutes } from '../screens/routes';
 import type { Services } from '../services/types';
@@ -28,27 +34,25 @@ function removeRepeatedParams(path: string): string {
 
 function parsePath(path: string): ReturnType<typeof getStateFromPath> {
   try {
-    return getStateFromPath(removeRepeatedParams(path), config);
+    // The route keeps this path as its URL, which must not be relative.
+    return getStateFromPath(removeRepeatedParams(path).replace(/^\/*/, '/'), config);
   } catch {
     // Malformed percent-encoding throws.
-    return getStateFromPath('not-found', config);
+    return getStateFromPath('/not-found', config);
   }
 }
 
-export function createLinking({ notificationLinks }: Services): LinkingOptions<StackParams> {
-  return {
-    prefixes: [APP_SCHEME],
-    config,
-    getStateFromPath: parsePath,
-    subscribe(openUrl) {
-      const subscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
-      const unsubscribeFromNotifications = notificationLinks.subscribe((path) => openUrl(APP_SCHEME + path));
-      return () => {
-        subscription.remove();
-        unsubscribeFromNotifications();
-      };
-    },
-  };
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [APP_SCHEME],
+  config,
+  getStateFromPath: parsePath,
+};
+
+/** Opens a link's `path` above the current screen. */
+export function openPath(navigation: NavigationContainerRef<StackParams>, path: string): void {
+  const state = parsePath(path);
+  const action = state && getActionFromState(state, config);
+  if (action) navigation.dispatch(action);
 }
 
 /** The path of the notification or link that launched the app, or null for a plain launch. */

@@ -72,6 +72,14 @@ for (const [permissionName, dev, action, settingsPage, grantedValue] of [
   });
 }
 
+test('onboarding on Android asks for notifications and then for exact alarms', async ({ page, app }) => {
+  const dev = { notificationPlatform: 'android', notificationPermission: 'requestable' };
+  await app.launch('/onboarding/notifications', createNotificationSeed({ dev }));
+  await getButton(page, 'İzin ver').click();
+  await getButton(page, 'Alarm iznini aç').click();
+  expect(await app.getDevValue('openedAlertSettings')).toBe('exactAlarms');
+});
+
 test('the test notification asks for permission and arrives', async ({ page, app }) => {
   await app.launch('/adhan', createNotificationSeed({ dev: { notificationPermission: 'requestable' } }));
   await getButton(page, 'Deneme bildirimi gönder').click();

@@ -1,4 +1,4 @@
-import { getWeekday, listDates } from '../dates';
+import { addDays, getWeekday } from '../dates';
 import { toTimestamp, toZonedDate } from '../prayer/timeZone';
 import type { WeeklySchedule } from './records';
 import type { NotificationTrigger } from './types';
@@ -22,11 +22,13 @@ export function findDayPreset(days: readonly number[]): DayPreset | undefined {
 
 /** The first timestamp after `now`. Infinity if `days` is empty. */
 export function getNextOccurrence({ days, time }: WeeklySchedule, timeZone: string, now: number): number {
-  // Eight dates, because today's occurrence may have passed.
-  const timestamps = listDates(toZonedDate(now, timeZone), 8)
-    .filter((date) => days.includes(getWeekday(date)))
-    .map((date) => toTimestamp(date, time, timeZone));
-  return Math.min(...timestamps.filter((timestamp) => timestamp > now));
+  const today = toZonedDate(now, timeZone);
+  const timestamps = days.map((day) => {
+    const date = addDays(today, (day - getWeekday(today) + 7) % 7);
+    const timestamp = toTimestamp(date, time, timeZone);
+    return timestamp > now ? timestamp : toTimestamp(addDays(date, 7), time, timeZone);
+  });
+  return Math.min(...timestamps);
 }
 
 /** A date trigger's own timestamp, or a repeating trigger's first occurrence after `now`. */

@@ -5,7 +5,6 @@ import { createReminder, FRIDAY_REMINDER, MONDAY_ROUTINE } from '../../support/r
 import { createRecordTable } from '../../support/seedData';
 
 const seedData = {
-  dev: { notificationPermission: 'granted' },
   slices: {
     ...createPrayerSlices(),
     reminders: createRecordTable([
@@ -36,6 +35,17 @@ export const remindersScreens = [
     name: 'reminders-time-picker',
     path: '/reminders/edit',
     prepare: pressButton('notifications:editor.changeTime'),
+  },
+  {
+    name: 'reminders-opt-in',
+    path: '/onboarding/notifications',
+    seedData: { ...seedData, dev: { notificationPlatform: 'android' } },
+  },
+  {
+    name: 'reminders-routines-section',
+    path: '/dhikr',
+    seedData,
+    prepare: ({ page }) => page.getByText(MONDAY_ROUTINE.title).scrollIntoViewIfNeeded(),
   },
   { name: 'reminders-adhan', path: '/adhan', seedData },
   { name: 'reminders-prayer-alert', path: '/adhan', seedData, prepare: pressButton('prayer:prayers.imsak') },
