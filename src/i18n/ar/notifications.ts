@@ -123,6 +123,7 @@ export const notifications = {
     field: 'اكتب الوقت أو اختره',
     unit: 'الجزء المحدد',
     units: { hour: 'الساعة', minute: 'الدقيقة' },
+    shortHalves: { first: 'صباحًا', second: 'مساءً' },
     halves: { first: 'صباحًا', second: 'مساءً' },
     errors: {
       empty: 'اكتب الوقت.',

@@ -108,6 +108,7 @@ export const notifications = {
     field: 'Saati yazın ya da seçin',
     unit: 'Seçilen bölüm',
     units: { hour: 'Saat', minute: 'Dakika' },
+    shortHalves: { first: '00–11', second: '12–23' },
     halves: { first: 'Öğleden önce', second: 'Öğleden sonra' },
     errors: {
       empty: 'Bir saat yazın.',

@@ -17,7 +17,9 @@ export function NotificationOptIn() {
       {status === 'granted' && <Banner icon="check-circle" message={t('permission.granted')} />}
       {status !== null && status !== 'granted' && (
         <Card>
-          <Text aria-live="polite">{t(`permission.${status}.message`)}</Text>
+          <Text aria-live="polite" size={14} maxScale={1.3}>
+            {t(`permission.${status}.message`)}
+          </Text>
           <Button
             icon={status === 'inexact' ? 'alarm' : 'bell-ring-outline'}
             label={t(`permission.${status}.action`)}

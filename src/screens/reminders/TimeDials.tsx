@@ -20,16 +20,12 @@ const HALF_DAYS = [
 ] as const;
 
 interface DialOptionProps extends TouchableProps {
-  /** One value, or the two ends of a range. */
-  values: number[];
+  label: string;
   isSelected: boolean;
 }
 
-function DialOption({ values, isSelected, style, ...touchableProps }: DialOptionProps) {
-  const { language, formatDigits } = useFormat();
+function DialOption({ label, isSelected, style, ...touchableProps }: DialOptionProps) {
   const colors = useColors();
-  // The Arabic zero is a dot, which reads as punctuation when it leads.
-  const digitCount = language === 'ar' ? 1 : 2;
   return (
     <Touchable
       {...touchableProps}
@@ -38,7 +34,7 @@ function DialOption({ values, isSelected, style, ...touchableProps }: DialOption
       style={[styles.option, { backgroundColor: isSelected ? colors.action : colors.tint }, style]}
     >
       <Text variant="heading" maxScale={1.1} tone={isSelected ? 'onAction' : 'onTint'}>
-        {formatDigits(values.map((value) => String(value).padStart(digitCount, '0')).join('–'))}
+        {label}
       </Text>
     </Touchable>
   );
@@ -57,6 +53,9 @@ interface DialProps {
 /** A clock face of beads. Transforms position them, so it runs clockwise in both layout directions. */
 function Dial({ label, getBeadValue, value, onChange, children }: DialProps) {
   const { palette } = useTheme();
+  const { language, formatDigits } = useFormat();
+  // The Arabic zero is a dot, which reads as punctuation when it leads.
+  const digitCount = language === 'ar' ? 1 : 2;
   return (
     <View style={styles.dial}>
       <View role="radiogroup" aria-label={label} style={[StyleSheet.absoluteFill, styles.centered]}>
@@ -66,7 +65,7 @@ function Dial({ label, getBeadValue, value, onChange, children }: DialProps) {
           return (
             <DialOption
               key={index}
-              values={[beadValue]}
+              label={formatDigits(String(beadValue).padStart(digitCount, '0'))}
               isSelected={beadValue === value}
               onPress={() => onChange(beadValue)}
               style={{ position: 'absolute', transform: [{ translateX: x }, { translateY: y }] }}
@@ -111,7 +110,7 @@ export function HourDial({ hour, onChange, onComplete }: HourDialProps) {
           <DialOption
             key={name}
             aria-label={t(`timePicker.halves.${name}`)}
-            values={[firstHour, firstHour + BEAD_COUNT - 1]}
+            label={t(`timePicker.shortHalves.${name}`)}
             isSelected={firstHour === firstDialHour}
             onPress={() => onChange(firstHour + beadIndex)}
           />
