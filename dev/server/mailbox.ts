@@ -4,7 +4,7 @@ import type { Mail, Mailer } from '../../server/services';
 
 const MAX_MAIL_COUNT = 200;
 
-export interface Mailbox extends Mailer {
+interface Mailbox extends Mailer {
   /** Adds `GET /dev/mailbox`, which lists the stored mail, newest first. */
   registerRoutes(app: FastifyInstance): void;
 }

@@ -33,7 +33,7 @@ function clampUpdatedAt(change: Change, arrivalTime: number): Change {
   return { ...change, record: { ...change.record, updatedAt: arrivalTime } };
 }
 
-/** Returns what to store for the record, or null if `stored` wins. A tie goes to the greater JSON text. */
+/** Returns what to store for the record, or null if `stored` wins. */
 export function mergeChange(
   stored: StoredChange | undefined,
   uploadedChange: Change,
@@ -47,6 +47,8 @@ export function mergeChange(
   const change = clampUpdatedAt(uploadedChange, Math.max(now, storedUpdatedAt + 1));
   const { updatedAt } = change.record;
   const json = JSON.stringify(change);
-  const isNewer = updatedAt === storedUpdatedAt ? json > (stored?.json ?? '') : updatedAt > storedUpdatedAt;
-  return isNewer ? { json, lastUploads: { ...stored?.lastUploads, [sessionId]: upload } } : null;
+  // The smaller JSON text prefers a live record to a deleted one, and a default counter's earlier run.
+  const winsTie = stored !== undefined && json < stored.json;
+  const isWinner = updatedAt === storedUpdatedAt ? winsTie : updatedAt > storedUpdatedAt;
+  return isWinner ? { json, lastUploads: { ...stored?.lastUploads, [sessionId]: upload } } : null;
 }

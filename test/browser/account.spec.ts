@@ -151,7 +151,7 @@ test('a routine deleted on one phone loses its notification on the other', async
   await expect.poll(getPendingNotifications).toMatchObject([{ title: MONDAY_ROUTINE.title }]);
 
   await first.page.goto('/reminders');
-  await first.page.getByText(MONDAY_ROUTINE.title).click();
+  await first.pressButton(`${MONDAY_ROUTINE.time} ${MONDAY_ROUTINE.title}`);
   const deletionResponse = first.page.waitForResponse((response) =>
     response.request().postData()?.includes('"deleted":true'),
   );

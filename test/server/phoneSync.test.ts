@@ -81,6 +81,15 @@ describe('two phones', () => {
     expect([first.getRun().target, second.getRun().target]).toEqual([500, 500]);
   });
 
+  test("a new phone's first tap does not replace a run in progress", async () => {
+    first.countTaps(700);
+    api.clock.timestamp += MS_PER_DAY;
+    await second.relaunchApp();
+    second.countTaps(1);
+    await syncInOrder(first, second, first);
+    expect([first.getRunCount(), second.getRunCount()]).toEqual([700, 700]);
+  });
+
   test('taps made during a request are kept', async () => {
     first.countTaps(5);
     first.proxy.beforeNextResponse = () => first.countTaps(3);
