@@ -17,7 +17,7 @@ export function NameRow({ name }: { name: Name }) {
   const isTurkish = language === 'tr';
 
   const arabicName = (
-    <Text variant="calligraphy" accessibilityLanguage="ar" style={styles.arabic}>
+    <Text variant="calligraphy" direction="rtl" accessibilityLanguage="ar" style={styles.arabic}>
       {name.arabic}
     </Text>
   );
