@@ -17,6 +17,11 @@ const INDEX_LOADERS: Record<VerseHit['matchedIn'], () => string[]> = {
   rowwad: () => require('../../assets/content/quran-search/rowwad.json'),
 };
 
+/** Parses the indexes ahead of the first keystroke, while the keyboard opens. */
+export function preloadSearchIndexes(): void {
+  for (const loadIndex of Object.values(INDEX_LOADERS)) loadIndex();
+}
+
 /** Reads only the indexes. No surah file is parsed. */
 export function searchQuran(query: string, preferredEdition: SelectableEdition): SearchResult {
   return runSearch(query, {

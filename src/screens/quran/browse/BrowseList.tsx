@@ -4,15 +4,18 @@ import { StyleSheet } from 'react-native';
 import { Divider } from '../../../ui/Divider';
 import { ListAd } from '../../shared/ListAd';
 
-const DRAW_DISTANCE = 250;
+const DEFAULT_DRAW_DISTANCE = 250;
 // A new query replaces the rows, so the list must not follow a row that moves.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** A list on the Quran tab, below the search field. */
-export function BrowseList<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function BrowseList<Item>({
+  drawDistance = DEFAULT_DRAW_DISTANCE,
+  ...listProps
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       {...listProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

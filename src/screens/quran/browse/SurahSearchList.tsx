@@ -2,23 +2,25 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listSurahs } from '../../../content/quran';
 import { getHitDetails, searchQuran } from '../../../content/quranSearch';
 import { SURAH_COUNT } from '../../../domain/quran/mushaf';
 import type { SearchError } from '../../../domain/quran/search/reference';
-import type { SearchResult, VerseHit } from '../../../domain/quran/search/search';
-import type { Surah, VerseKey } from '../../../domain/quran/types';
+import type { VerseHit } from '../../../domain/quran/search/search';
+import type { SelectableEdition, Surah, VerseKey } from '../../../domain/quran/types';
 import { Banner } from '../../../ui/Banner';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Text } from '../../../ui/Text';
 import { useMeaningEdition } from '../useMeaningEdition';
 import { useQuranLabels } from '../useQuranLabels';
 import { BrowseList } from './BrowseList';
+import { ContinueRow } from './ContinueRow';
 import { LayerPreviewRow } from './LayerPreviewRow';
 import { SurahRow } from './SurahRow';
 import { VersePreviewRow } from './VersePreviewRow';
 
 // Every keystroke redraws the rows, so few are kept outside the viewport.
-const DRAW_DISTANCE = 50;
+const RESULTS_DRAW_DISTANCE = 50;
 
 type ResultRow =
   | { kind: 'error'; error: SearchError }
@@ -27,7 +29,9 @@ type ResultRow =
   | { kind: 'summary'; shownCount: number; count: number }
   | { kind: 'hit'; hit: VerseHit };
 
-function listResultRows({ error, reference, surahs, hits, totalHitCount }: SearchResult): ResultRow[] {
+function listRows(query: string, edition: SelectableEdition): ResultRow[] {
+  if (query === '') return listSurahs().map((surah) => ({ kind: 'surah', surah }));
+  const { error, reference, surahs, hits, totalHitCount } = searchQuran(query, edition);
   const rows: ResultRow[] = [];
   if (error) rows.push({ kind: 'error', error });
   if (reference) rows.push({ kind: 'reference', verseKey: reference });
@@ -59,11 +63,12 @@ function SearchErrorBanner({ error }: { error: SearchError }) {
   );
 }
 
-export const SearchResults = memo(function SearchResults({ query }: { query: string }) {
+/** Every surah, or the results of `query`. One list serves both, so typing reuses its rows. */
+export const SurahSearchList = memo(function SurahSearchList({ query }: { query: string }) {
   const { t } = useTranslation('quran');
   const edition = useMeaningEdition();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  const rows = useMemo(() => listResultRows(searchQuran(query, edition)), [query, edition]);
+  const rows = useMemo(() => listRows(query, edition), [query, edition]);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
@@ -102,7 +107,8 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       ref={listRef}
       testID="quran-results"
       data={rows}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={query === '' ? undefined : RESULTS_DRAW_DISTANCE}
+      ListHeaderComponent={query === '' ? ContinueRow : undefined}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
       ListEmptyComponent={
