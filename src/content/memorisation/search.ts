@@ -1,8 +1,9 @@
 import { formatAshirRef, NAMED_ASHIRS } from '../../domain/memorisation/ashir';
-import { resolveReference } from '../../domain/quran/search/reference';
-import type { Surah } from '../../domain/quran/types';
-import { formatVerseKey } from '../../domain/quran/verseKey';
 import { createNameKeys } from '../../domain/quran/search/names';
+import { resolveReference } from '../../domain/quran/search/reference';
+import type { Surah, VerseKey } from '../../domain/quran/types';
+import { formatVerseKey } from '../../domain/quran/verseKey';
+import { toAsciiDigits } from '../../domain/text/digits';
 import { foldText } from '../../domain/text/normalize';
 import { listDuas, searchDuas } from '../duas';
 import { listJuz, listSurahs } from '../quran';
@@ -77,15 +78,23 @@ function searchJuz(query: string): MemoChoice[] {
   return createChoices('juz', juzNumber ? [juzNumber] : []);
 }
 
+/** `firstVerse` is where `query` starts. The ashir ends at a typed last verse, or where the named ashir does. */
+function getReferencedAshirRef(firstVerse: VerseKey, query: string): string {
+  const verseRef = formatVerseKey(firstVerse);
+  const typedRange = /(\d+)\s*[-–]\s*(\d+)\D*$/.exec(toAsciiDigits(query));
+  if (typedRange && Number(typedRange[1]) === firstVerse.ayah) return `${verseRef}-${typedRange[2]}`;
+  return NAMED_ASHIRS.find(({ ref }) => ref.startsWith(`${verseRef}-`))?.ref ?? verseRef;
+}
+
 function searchAshirs(query: string): MemoChoice[] {
   const { surahs, reference } = resolveQuery(query);
+  if (reference) return createChoices('ashir', [getReferencedAshirRef(reference, query)]);
   const queryKeys = createNameKeys(query);
   const namedMatches = listNamedAshirs().filter(({ text }) =>
     Object.values(text.title)
       .flatMap(createNameKeys)
       .some((titleKey) => queryKeys.some((queryKey) => titleKey.includes(queryKey))),
   );
-  if (reference && namedMatches.length === 0) return createChoices('ashir', [formatVerseKey(reference)]);
   return [...namedMatches, ...createRangeChoices(surahs)];
 }
 

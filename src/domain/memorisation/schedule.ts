@@ -40,12 +40,16 @@ export function getNextInterval({ intervalDays, ease }: Schedule, grade: Grade):
   return clamp(Math.round(roundToHundredths(intervalDays * factor)), 1, MAX_INTERVAL_DAYS);
 }
 
+export function getNextLevel(level: Level): Level {
+  return LEVELS[level + 1] ?? MAX_LEVEL;
+}
+
 export function getNextSchedule(schedule: Schedule, grade: Grade, today: IsoDate): Schedule {
   const intervalDays = getNextInterval(schedule, grade);
   const goodStreak = grade === 'good' ? schedule.goodStreak + 1 : 0;
   const completesLevel = goodStreak >= GOOD_GRADES_PER_LEVEL;
   return {
-    level: completesLevel ? (LEVELS[schedule.level + 1] ?? MAX_LEVEL) : schedule.level,
+    level: completesLevel ? getNextLevel(schedule.level) : schedule.level,
     intervalDays,
     ease: clamp(roundToHundredths(schedule.ease + EASE_CHANGES[grade]), EASE_RANGE.min, EASE_RANGE.max),
     dueDate: addDays(today, intervalDays),

@@ -4,7 +4,7 @@ export const subscription = {
   restore: 'استعادة المشتريات',
   success: { purchase: 'فُعّل وِرد بلس. شكرًا لك.', restore: 'استُعيد اشتراكك.' },
   errors: {
-    refused: 'لم يوافق المتجر على العملية. تحقّق من حسابك في المتجر ومن وسيلة الدفع، ثم أعد المحاولة.',
+    refused: 'لم يوافق المتجر على العملية. تحقّق من وسيلة الدفع.',
     unreachable: 'تعذّر الوصول إلى المتجر. تحقّق من اتصالك ثم أعد المحاولة.',
     unavailable: 'هذه النسخة من وِرد غير مرتبطة بالمتجر، فلا يمكن الشراء منها.',
     notFound: 'لم نجد اشتراكًا ساريًا في حساب المتجر هذا.',
@@ -49,9 +49,9 @@ export const subscription = {
     ringLegend: 'كل خرزة ذهبية أسبوع فيه ذكر',
     figures: {
       activeDayCount: 'أيام الذكر',
-      longestStreak: 'أطول مداومة',
+      longestStreak: 'أطول مداومة بالأيام',
       activeDayAverage: 'متوسط يوم الذكر',
-      sessionCount: 'الأهداف المكتملة',
+      sessionCount: 'الجلسات المكتملة',
     },
     months: 'بحسب الأشهر',
     peakMonth: 'أكثر الأشهر ذكرًا: {{month}} ({{total, number}})',
@@ -64,7 +64,6 @@ export const subscription = {
     yearReviews: 'المراجعات خلال العام: {{total, number}}',
     emptyTitle: 'لا أذكار مسجّلة في هذا العام',
     emptyMessage: 'كلما ذكرت امتلأت هنا أشهرك وأيامك.',
-    startCounting: 'ابدأ الذكر',
   },
   summary: {
     open: 'شارك الملخص السنوي',

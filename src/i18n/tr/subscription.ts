@@ -4,7 +4,7 @@ export const subscription = {
   restore: 'Satın alımları geri yükle',
   success: { purchase: 'Vird Plus açıldı. Teşekkür ederiz.', restore: 'Aboneliğiniz geri yüklendi.' },
   errors: {
-    refused: 'Mağaza işlemi onaylamadı. Mağaza hesabınızı ve ödeme yönteminizi kontrol edip yeniden deneyin.',
+    refused: 'Mağaza işlemi onaylamadı. Ödeme yönteminizi kontrol edin.',
     unreachable: 'Mağazaya ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
     unavailable: 'Vird’in bu sürümü mağazaya bağlı değil; satın alma yapılamıyor.',
     notFound: 'Bu mağaza hesabında etkin bir abonelik bulunamadı.',
@@ -31,7 +31,7 @@ export const subscription = {
     tagline: 'Virdinizi sınırsız sürdürün',
     notNow: 'Şimdi değil',
     terms:
-      'Kur’an, dualar, sayaç ve namaz vakitleri hep ücretsizdir. Ücreti ve süreyi ödemeden önce mağazada görürsünüz; aboneliği oradan iptal edebilirsiniz.',
+      'Kur’an, dualar, sayaç ve namaz vakitleri hep ücretsizdir. Ücret ve süre, siz onaylamadan önce mağazada gösterilir. Aboneliği yine mağazadan iptal edebilirsiniz.',
   },
   locked: {
     title: 'Yılınızı bir bakışta görün',
@@ -49,9 +49,9 @@ export const subscription = {
     ringLegend: 'Her altın boncuk, zikirle geçen bir hafta',
     figures: {
       activeDayCount: 'Zikirli gün',
-      longestStreak: 'En uzun seri',
+      longestStreak: 'En uzun seri (gün)',
       activeDayAverage: 'Zikirli gün başına',
-      sessionCount: 'Tamamlanan hedef',
+      sessionCount: 'Tamamlanan sayım',
     },
     months: 'Aylara göre',
     peakMonth: 'En yoğun ay: {{month}} · {{total, number}} zikir',
@@ -64,7 +64,6 @@ export const subscription = {
     yearReviews: 'Yıl içinde {{total, number}} tekrar',
     emptyTitle: 'Bu yıla ait sayım yok',
     emptyMessage: 'Zikir çektikçe aylarınız ve günleriniz burada dolar.',
-    startCounting: 'Zikre başla',
   },
   summary: {
     open: 'Yıllık özeti paylaş',

@@ -1,7 +1,13 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GOOD_GRADES_PER_LEVEL, LEVELS, MAX_LEVEL, type Schedule } from '../../domain/memorisation/schedule';
+import {
+  getNextLevel,
+  GOOD_GRADES_PER_LEVEL,
+  LEVELS,
+  MAX_LEVEL,
+  type Schedule,
+} from '../../domain/memorisation/schedule';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { useColors, useTheme } from '../../ui/theme/context';
@@ -30,7 +36,10 @@ export function LevelBeads({ schedule: { level, goodStreak } }: { schedule: Sche
       <Text variant="caption" tone="soft" maxScale={1.3} centered>
         {level === MAX_LEVEL
           ? t('lastLevel')
-          : t('untilNextLevel', { count: GOOD_GRADES_PER_LEVEL - goodStreak, level: level + 1 })}
+          : t('untilNextLevel', {
+              count: GOOD_GRADES_PER_LEVEL - goodStreak,
+              level: t(`levels.level${getNextLevel(level)}`),
+            })}
       </Text>
     </View>
   );

@@ -8,7 +8,7 @@ import { useFormat } from '../../i18n/useFormat';
 /** The labels that the memorisation screens share. */
 export function useMemoFormat() {
   const { t } = useTranslation('memorisation');
-  const { language, formatDate, joinDetails } = useFormat();
+  const { language, formatDate } = useFormat();
 
   function formatTitle(record: MemoRecord): string {
     return getMemoTitle(record)[language];
@@ -40,7 +40,7 @@ export function useMemoFormat() {
       return `${formatVerse(first.surah, first.fromAyah)} – ${formatVerse(last.surah, last.toAyah)}`;
     const rangeTitle = formatRangeTitle(first)[language];
     const isNamedAshir = source === 'ashir' && title[language] !== rangeTitle;
-    return joinDetails(isNamedAshir && rangeTitle, formatVerseCount(first));
+    return isNamedAshir ? rangeTitle : formatVerseCount(first);
   }
 
   return { formatTitle, formatDueDate, formatDetails };

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FREE_TIER_LIMITS } from '../../domain/entitlement';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -45,6 +45,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <InlineDialog
+      // Remounting scrolls the content back to the error at its top.
+      key={errorMessage}
       title={t('name')}
       onClose={navigation.goBack}
       actions={
@@ -54,20 +56,22 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       }
       footer={
         !wasSubscriber && (
-          <View style={styles.footer}>
-            {errorMessage !== null && <Banner isError icon="alert-circle" message={errorMessage} />}
-            <Button
-              variant="plain"
-              label={t('restore')}
-              busy={pendingRequest === 'restore'}
-              disabled={pendingRequest !== null}
-              onPress={() => void sendRequest('restore')}
-            />
-          </View>
+          <Button
+            variant="plain"
+            label={t('restore')}
+            busy={pendingRequest === 'restore'}
+            disabled={pendingRequest !== null}
+            onPress={() => void sendRequest('restore')}
+            style={styles.restore}
+          />
         )
       }
     >
-      <DialogEmblem icon="infinity" />
+      {errorMessage === null ? (
+        <DialogEmblem icon="infinity" />
+      ) : (
+        <Banner isError icon="alert-circle" message={errorMessage} />
+      )}
       <Text variant="title" size={17} maxScale={1.15} centered>
         {wasSubscriber ? status : reason}
       </Text>
@@ -88,4 +92,4 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: 12, marginBottom: -12, gap: 4 } });
+const styles = StyleSheet.create({ restore: { marginTop: 8, marginBottom: -12 } });

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../state/hooks';
 import { purchaseSubscription, restoreSubscription } from '../../state/subscription/billingActions';
 import { showToast } from '../../ui/toast';
@@ -13,15 +14,17 @@ export function useBilling() {
   const [pendingRequest, setPendingRequest] = useState<BillingRequest | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  /** Resolves to true if the store reports an active subscription. */
-  async function sendRequest(request: BillingRequest): Promise<boolean> {
+  useEffect(() => {
+    if (errorMessage !== null) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
+  async function sendRequest(request: BillingRequest): Promise<void> {
     setPendingRequest(request);
     setErrorMessage(null);
     const result = await dispatch(request === 'purchase' ? purchaseSubscription() : restoreSubscription());
     setPendingRequest(null);
     if (result === 'subscribed') showToast(t(`success.${request}`));
     else if (result !== 'cancelled') setErrorMessage(t(`errors.${result}`));
-    return result === 'subscribed';
   }
 
   return { sendRequest, pendingRequest, errorMessage };

@@ -11,6 +11,7 @@ import { createSchedule, type Grade } from '../../domain/memorisation/schedule';
 import { checkRecordCapacity } from '../subscription/recordLimit';
 import type { AppThunk, Undo } from '../types';
 import { memoRecords, selectActiveMemoCount } from './records';
+import { reviewPositionCleared } from './reviewPositions';
 
 function updateMemoRecord(id: string, changes: Partial<MemoRecord>): AppThunk {
   return (dispatch, getState) => {
@@ -23,15 +24,16 @@ function updateMemoRecord(id: string, changes: Partial<MemoRecord>): AppThunk {
 export function activateMemoRecord({ source, ref }: MemoTextRef, customFields?: CustomFields): AppThunk {
   return (dispatch, getState, { services }) => {
     const id = getMemoRecordId({ source, ref });
-    const record = memoRecords.selectById(getState(), id) ?? {
-      id,
-      source,
-      ref,
-      reviewCounts: {},
-      ...customFields,
-      ...createSchedule(toLocalDate(services.clock.now())),
-    };
-    dispatch(memoRecords.saveRecord({ ...record, active: true }));
+    const storedRecord = memoRecords.selectTable(getState())[id];
+    if (storedRecord?.deleted === false) return dispatch(updateMemoRecord(id, { active: true }));
+
+    // A deleted text starts again from level 0, but its past reviews stay in the statistics.
+    const reviewCounts = storedRecord?.reviewCounts ?? {};
+    const schedule = createSchedule(toLocalDate(services.clock.now()));
+    dispatch(
+      memoRecords.saveRecord({ id, source, ref, active: true, reviewCounts, ...customFields, ...schedule }),
+    );
+    dispatch(reviewPositionCleared(id));
   };
 }
 

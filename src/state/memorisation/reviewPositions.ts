@@ -25,11 +25,14 @@ const slice = createSlice({
     reviewPageChanged(state, { payload }: PayloadAction<ReviewPosition>) {
       state.byId[payload.id] = payload;
     },
+    reviewPositionCleared(state, { payload: id }: PayloadAction<string>) {
+      delete state.byId[id];
+    },
   },
 });
 
 export const reviewPositionsReducer = slice.reducer;
-export const { reviewPageChanged } = slice.actions;
+export const { reviewPageChanged, reviewPositionCleared } = slice.actions;
 
 export function selectReviewPageIndex(
   { reviewPositions }: { reviewPositions: ReviewPositionsState },

@@ -23,6 +23,8 @@ import { StackScreen } from '../../../ui/StackScreen';
 import { Star, StarNumber } from '../../../ui/Star';
 import { SearchField } from '../../../ui/TextField';
 import { useTheme } from '../../../ui/theme/context';
+import { useScrollToTopOnChange } from '../../../ui/useScrollToTopOnChange';
+import { ListAd } from '../../shared/ListAd';
 import { SOURCE_ICONS } from '../sourceIcons';
 import { useMemoFormat } from '../useMemoFormat';
 
@@ -33,11 +35,21 @@ export function TextPicker() {
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
   const choices = useMemo(() => listMemoChoices(source, query), [source, query]);
+  const listRef = useScrollToTopOnChange<MemoChoice>(`${source}|${query}`);
 
   function changeSource(nextSource: LibrarySource): void {
     setSource(nextSource);
     setTypedQuery('');
   }
+
+  const customTextButton = (
+    <Button
+      variant="secondary"
+      icon={SOURCE_ICONS.custom}
+      label={t('custom.open')}
+      onPress={() => navigation.navigate('MemorisationCustomText')}
+    />
+  );
 
   return (
     <StackScreen
@@ -51,20 +63,14 @@ export function TextPicker() {
           onChange={changeSource}
         />
       }
-      footer={
-        <Button
-          variant="secondary"
-          icon={SOURCE_ICONS.custom}
-          label={t('custom.open')}
-          onPress={() => navigation.navigate('MemorisationCustomText')}
-        />
-      }
+      // While the user types, the keyboard leaves the results little height.
+      footer={typedQuery === '' && customTextButton}
     >
       <View style={styles.search}>
         <SearchField label={t(`add.search.${source}`)} value={typedQuery} onChangeText={setTypedQuery} />
       </View>
       <FlashList
-        key={source}
+        ref={listRef}
         data={choices}
         keyExtractor={({ text, rangeSurah }) => String(rangeSurah?.number ?? getMemoRecordId(text))}
         keyboardShouldPersistTaps="handled"
@@ -73,8 +79,11 @@ export function TextPicker() {
         contentContainerStyle={styles.list}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('add.noMatchTitle')} message={t('add.noMatchMessage')} />
+          <EmptyState icon="magnify" title={t('add.noMatchTitle')} message={t('add.noMatchMessage')}>
+            {customTextButton}
+          </EmptyState>
         }
+        ListFooterComponent={ListAd}
         renderItem={({ item }) => <ChoiceRow {...item} />}
       />
     </StackScreen>

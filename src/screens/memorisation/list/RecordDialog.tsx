@@ -41,7 +41,7 @@ export function RecordDialog({ record, onResume, onClose }: RecordDialogProps) {
       actions={[<Button key="close" label={t('common:close')} onPress={onClose} />]}
     >
       <Text variant="heading" maxScale={1.3} centered>
-        {joinDetails(t('level', { level: record.level }), t('reviewCount', { count: countReviews(record) }))}
+        {joinDetails(t(`levels.level${record.level}`), t('reviewCount', { count: countReviews(record) }))}
       </Text>
       <LevelBeads schedule={record} />
       <DividedList>

@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { ProgressRing } from '../../../ui/Progress';
 import { Row } from '../../../ui/Row';
 import { useColors } from '../../../ui/theme/context';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { SOURCE_ICONS } from '../sourceIcons';
 import { useMemoFormat } from '../useMemoFormat';
 
@@ -23,6 +24,7 @@ export function RecordRow({ record, today, onOpenOptions }: RecordRowProps) {
   const { t } = useTranslation('memorisation');
   const navigation = useNavigation();
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const { joinDetails } = useFormat();
   const { formatTitle, formatDueDate } = useMemoFormat();
   const title = formatTitle(record);
@@ -32,17 +34,19 @@ export function RecordRow({ record, today, onOpenOptions }: RecordRowProps) {
         testID={`memo-record-${record.id}`}
         title={title}
         subtitle={joinDetails(
-          t('level', { level: record.level }),
+          t(`levels.level${record.level}`),
           record.active ? formatDueDate(record.dueDate, today) : t('list.pausedStatus'),
         )}
         leading={
-          <ProgressRing fraction={getLevelProgress(record)}>
-            <Icon
-              name={record.active ? SOURCE_ICONS[record.source] : 'pause'}
-              size={20}
-              color={colors.action}
-            />
-          </ProgressRing>
+          !isNarrow && (
+            <ProgressRing fraction={getLevelProgress(record)}>
+              <Icon
+                name={record.active ? SOURCE_ICONS[record.source] : 'pause'}
+                size={20}
+                color={colors.action}
+              />
+            </ProgressRing>
+          )
         }
         control={
           <Button

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../../domain/dates';
 import type { MemoRecord } from '../../../domain/memorisation/record';
 import { type Level, LEVELS } from '../../../domain/memorisation/schedule';
-import { useFormat } from '../../../i18n/useFormat';
 import { Card } from '../../../ui/Card';
 import { ChipGroup } from '../../../ui/Chip';
 import { Text } from '../../../ui/Text';
@@ -18,7 +17,6 @@ interface PracticeCardProps {
 /** Explains why there are no grade buttons, and lets the user try any level. */
 export function PracticeCard({ record, today, level, onLevelChange }: PracticeCardProps) {
   const { t } = useTranslation('memorisation');
-  const { formatNumber } = useFormat();
   const { formatDueDate } = useMemoFormat();
   const nextReview = t('nextReview', { date: formatDueDate(record.dueDate, today) });
   return (
@@ -28,7 +26,7 @@ export function PracticeCard({ record, today, level, onLevelChange }: PracticeCa
       </Text>
       <ChipGroup
         label={t('practice.level')}
-        options={LEVELS.map((value) => ({ value, label: formatNumber(value) }))}
+        options={LEVELS.map((value) => ({ value, label: t(`shortLevels.level${value}`) }))}
         value={level}
         onChange={onLevelChange}
       />

@@ -28,7 +28,11 @@ export function ResultDialog({ record, today, isLevelRaised, onUndo }: ResultDia
 
   return (
     <Dialog
-      title={isLevelRaised ? t('result.levelRaised', { level: record.level }) : t('result.saved')}
+      title={
+        isLevelRaised
+          ? t('result.levelRaised', { level: t(`levels.level${record.level}`) })
+          : t('result.saved')
+      }
       ignoresBackdrop
       onClose={navigation.goBack}
       actions={[

@@ -15,6 +15,7 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { ScrollContent } from '../../../ui/ScrollContent';
 import { StackScreen } from '../../../ui/StackScreen';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { useKeepAwake } from '../../shared/useKeepAwake';
 import { useToday } from '../../shared/useNow';
 import { MemoPageView } from '../text/MemoPageView';
@@ -30,6 +31,7 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
   const { language, joinDetails } = useFormat();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowLayout();
   const dispatch = useAppDispatch();
   const today = useToday();
   const [result, setResult] = useState<{ previousRecord: MemoRecord; undo: Undo } | null>(null);
@@ -84,7 +86,7 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
   return (
     <StackScreen
       title={text.title[language]}
-      subtitle={joinDetails(t('level', { level }), t(`hidden.${layout}.level${level}`))}
+      subtitle={joinDetails(t(`levels.level${level}`), !isNarrow && t(`hidden.${layout}.level${level}`))}
       actions={
         level > 0 && (
           <Button
@@ -102,7 +104,7 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
         {isPractice && (
           <PracticeCard record={record} today={today} level={level} onLevelChange={setPracticeLevel} />
         )}
-        {!isPractice && reviewCount === 0 && pageIndex === 0 && (
+        {!isPractice && reviewedRecord.intervalDays === 0 && pageIndex === 0 && (
           <Banner icon="lightbulb-on-outline" message={t('review.firstReviewHint')} />
         )}
         <MemoPageView key={level} page={page} level={isAllRevealed ? 0 : level} reviewCount={reviewCount} />

@@ -17,11 +17,13 @@ interface HiddenWordProps {
 export function HiddenWord({ word, hiddenLabel, isArabic, children }: HiddenWordProps) {
   const { palette } = useTheme();
   const [isRevealed, setRevealed] = useState(false);
+  const wordLanguage = isArabic ? 'ar' : 'tr';
   return (
     <Pressable
       role="button"
       testID={isRevealed ? 'revealed-word' : 'hidden-word'}
       aria-label={isRevealed ? word : hiddenLabel}
+      accessibilityLanguage={isRevealed ? wordLanguage : undefined}
       hitSlop={HIT_SLOP}
       onPress={() => setRevealed(!isRevealed)}
       style={({ pressed }) => [styles.word, pressed && styles.pressed]}
@@ -41,7 +43,7 @@ export function HiddenWord({ word, hiddenLabel, isArabic, children }: HiddenWord
 }
 
 const styles = StyleSheet.create({
-  word: { flexShrink: 1, maxWidth: '100%' },
+  word: { maxWidth: '100%' },
   pressed: { opacity: 0.65 },
   mask: { position: 'absolute' },
   latinMask: { top: '20%', bottom: '18%', start: 0, end: 0, borderRadius: 7 },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { AccentCard } from '../../../ui/Card';
 import { DialogEmblem } from '../../../ui/DialogEmblem';
@@ -14,7 +15,7 @@ export function LockedStatistics() {
   return (
     <StackScreen title={t('statistics.title')}>
       <ScrollContent>
-        <AccentCard style={{ gap: 16, paddingTop: 28 }}>
+        <AccentCard style={styles.card}>
           <DialogEmblem icon="chart-box-outline" />
           <Text role="heading" variant="title" maxScale={1.2} centered>
             {t('locked.title')}
@@ -36,3 +37,5 @@ export function LockedStatistics() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 16, paddingTop: 28 } });

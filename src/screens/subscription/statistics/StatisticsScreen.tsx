@@ -23,7 +23,8 @@ function Statistics() {
   const { formatDigits } = useFormat();
   const today = useToday();
   const tallies = useAppSelector(selectAllTallies);
-  const records = useAppSelector(memoRecords.selectAll);
+  const recordTable = useAppSelector(memoRecords.selectTable);
+  const records = useMemo(() => Object.values(recordTable), [recordTable]);
   const years = useMemo(() => listStatisticsYears(tallies, records, today), [tallies, records, today]);
   const [year, setYear] = useState(getYear(today));
   return (

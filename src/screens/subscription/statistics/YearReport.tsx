@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tally } from '../../../domain/counter/tally';
@@ -7,17 +6,24 @@ import type { MemoRecord } from '../../../domain/memorisation/record';
 import { countYearReviews } from '../../../domain/statistics/memorisation';
 import { createYearStatistics } from '../../../domain/statistics/year';
 import { Button } from '../../../ui/Button';
-import { AccentCard } from '../../../ui/Card';
+import { AccentCard, Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ScrollContent } from '../../../ui/ScrollContent';
 import { Text } from '../../../ui/Text';
+import { DhikrTotalBar } from '../../dhikr/DhikrTotalBar';
+import { StartCountingButton } from '../../dhikr/StartCountingButton';
 import { CalendarCard } from './CalendarCard';
-import { MemorisationCard, MonthsCard, ProgressTiles, TopDhikrsCard } from './cards';
+import { MemorisationCard } from './MemorisationCard';
+import { MonthsCard } from './MonthsCard';
+import { ProgressTiles } from './ProgressTiles';
 import { SummaryDialog } from './SummaryDialog';
 import { YearRing } from './YearRing';
 
+const TOP_DHIKR_COUNT = 5;
+
 interface YearReportProps {
   tallies: readonly Tally[];
+  /** Includes deleted records, whose past reviews still count. */
   records: readonly MemoRecord[];
   year: number;
   today: IsoDate;
@@ -25,22 +31,16 @@ interface YearReportProps {
 
 export function YearReport({ tallies, records, year, today }: YearReportProps) {
   const { t } = useTranslation('subscription');
-  const navigation = useNavigation();
   const statistics = useMemo(() => createYearStatistics(tallies, year), [tallies, year]);
   const reviewCount = countYearReviews(records, year);
+  const listedRecords = records.filter(({ deleted }) => !deleted);
+  const topTotals = statistics.dhikrTotals.slice(0, TOP_DHIKR_COUNT);
   const [isSummaryOpen, setSummaryOpen] = useState(false);
   return (
     <ScrollContent>
       {statistics.totalCount === 0 ? (
         <EmptyState icon="beads" title={t('statistics.emptyTitle')} message={t('statistics.emptyMessage')}>
-          <Button
-            label={t('statistics.startCounting')}
-            onPress={() =>
-              navigation.dispatch(
-                StackActions.popTo('Tabs', { screen: 'Dhikr', params: { section: 'counters' } }),
-              )
-            }
-          />
+          <StartCountingButton />
         </EmptyState>
       ) : (
         <>
@@ -54,10 +54,14 @@ export function YearReport({ tallies, records, year, today }: YearReportProps) {
           <ProgressTiles statistics={statistics} />
           <MonthsCard months={statistics.months} />
           <CalendarCard months={statistics.months} today={today} />
-          <TopDhikrsCard totals={statistics.dhikrTotals} />
+          <Card title={t('statistics.topDhikrs')}>
+            {topTotals.map((total) => (
+              <DhikrTotalBar key={total.dhikrId} total={total} maxCount={topTotals[0]?.count ?? 0} />
+            ))}
+          </Card>
         </>
       )}
-      {records.length > 0 && <MemorisationCard records={records} reviewCount={reviewCount} />}
+      {listedRecords.length > 0 && <MemorisationCard records={listedRecords} reviewCount={reviewCount} />}
       {isSummaryOpen && (
         <SummaryDialog
           statistics={statistics}
