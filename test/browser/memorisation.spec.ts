@@ -109,7 +109,7 @@ test('the hidden half is the same after a relaunch', async ({ page, app }) => {
   const hiddenWords = page.getByTestId('hidden-word');
   await hiddenWords.first().waitFor();
   const expectedWords = await hiddenWords.allTextContents();
-  await page.reload();
+  await page.goto('/memorisation/review/ashir:2:255');
   await expect(hiddenWords).toHaveText(expectedWords);
 });
 
@@ -134,6 +134,28 @@ test('a juz resumes on the page where it was left', async ({ page, app }) => {
   await pressButton(page, /1 ezber tekrar bekliyor/);
   await page.reload();
   await expect(page.getByTestId('review-page')).toHaveText('Sayfa 2 / 23');
+});
+
+test('a word revealed on one page reveals nothing on the next', async ({ page, app }) => {
+  await launchReview(app, createMemoRecord('juz', '30', { level: 3 }));
+  await page.getByTestId('hidden-word').first().tap();
+  await expect(page.getByTestId('revealed-word')).toHaveCount(1);
+  await page.getByTestId('next-page').click();
+  await expect(page.getByTestId('review-page')).toHaveText('Sayfa 2 / 23');
+  await expect(page.getByTestId('hidden-word').first()).toBeVisible();
+  await expect(page.getByTestId('revealed-word')).toHaveCount(0);
+});
+
+test('practice at another level leaves the level and the due date unchanged', async ({ page, app }) => {
+  await app.launch(
+    '/memorisation',
+    createMemoSeed([createMemoRecord('surah', '112', { dueDate: '2027-01-20' })]),
+  );
+  await pressButton(page, /İhlâs Sûresi Seviye/);
+  await page.getByRole('radio', { name: '3' }).click();
+  await expect(page.getByTestId('hidden-word').first()).toBeVisible();
+  await pressButton(page, 'Bitir');
+  await expect(page.getByTestId('memo-record-surah:112')).toContainText('Seviye 0 · 20 Ocak');
 });
 
 test('a deleted record is restored by undo', async ({ page, app }) => {

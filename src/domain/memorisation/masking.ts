@@ -3,6 +3,8 @@ import type { MemoLine, MemoParagraph } from './page';
 import type { Level } from './schedule';
 
 export interface MaskedWord {
+  /** Unique within the page. */
+  id: string;
   text: string;
   isHidden: boolean;
 }
@@ -69,6 +71,7 @@ export function maskParagraphs(
   function maskLine(line: MemoLine): MaskedLine {
     const layer = line.kind === 'reading' ? 'reading' : 'original';
     const words = splitIntoWords(line.text).map((text, index) => ({
+      id: `${layer}:${wordCounts[layer] + index}`,
       text,
       isHidden: isWordHidden(wordCounts[layer] + index, shares[layer], reviewCount),
     }));

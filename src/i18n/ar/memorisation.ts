@@ -110,7 +110,7 @@ export const memorisation = {
     tooLong: 'عدد الحروف {{length, number}}، والحد الأقصى {{max, number}} فقط.',
   },
   review: {
-    firstReviewHint: 'اقرأ النص مرات، ثم جرّب تسميعه غيبًا، واختر من الأسفل كيف كان.',
+    firstReviewHint: 'اقرأ النص مرات، ثم جرّب تسميعه غيبًا، وقيّم حفظك عند الانتهاء.',
     hiddenWord: 'كلمة مخفية',
     revealWords: 'إظهار كل الكلمات',
     hideWords: 'إخفاء الكلمات من جديد',

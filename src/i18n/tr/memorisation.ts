@@ -76,7 +76,7 @@ export const memorisation = {
     tooLong: 'En fazla {{max, number}} karakter olabilir; şu an {{length, number}} karakter.',
   },
   review: {
-    firstReviewHint: 'Metni birkaç kez okuyun, sonra bakmadan deneyin ve nasıl geçtiğini aşağıdan seçin.',
+    firstReviewHint: 'Metni birkaç kez okuyun, sonra bakmadan deneyin. Bitirince nasıl geçtiğini seçin.',
     hiddenWord: 'Gizli kelime',
     revealWords: 'Bütün kelimeleri göster',
     hideWords: 'Kelimeleri yeniden gizle',

@@ -11,7 +11,6 @@ import { useAppSelector } from '../../../state/hooks';
 import { memoRecords } from '../../../state/memorisation/records';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { ScrollContent } from '../../../ui/ScrollContent';
 import { StackScreen } from '../../../ui/StackScreen';
 import { MemoPageView } from '../text/MemoPageView';
 import { useMemoPage } from '../text/useMemoPage';
@@ -60,16 +59,20 @@ export function TextPreview({ initialText }: { initialText: MemoText }) {
         )
       }
     >
-      <ScrollContent keyboardDismissMode="on-drag">
-        {initialRange && <AyahRangeFields initialRange={initialRange} onChange={changeRange} />}
-        {record && (
-          <Banner icon="brain" message={t(record.active ? 'add.alreadyActive' : 'add.alreadyPaused')} />
-        )}
-        {!record && pageCount > 1 && (
-          <Banner icon="book-open-page-variant" message={t('add.paged', { pageCount })} />
-        )}
-        <MemoPageView page={page} level={0} reviewCount={0} />
-      </ScrollContent>
+      <MemoPageView
+        page={page}
+        header={
+          <>
+            {initialRange && <AyahRangeFields initialRange={initialRange} onChange={changeRange} />}
+            {record && (
+              <Banner icon="brain" message={t(record.active ? 'add.alreadyActive' : 'add.alreadyPaused')} />
+            )}
+            {!record && pageCount > 1 && (
+              <Banner icon="book-open-page-variant" message={t('add.paged', { pageCount })} />
+            )}
+          </>
+        }
+      />
     </StackScreen>
   );
 }

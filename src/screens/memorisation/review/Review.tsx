@@ -5,7 +5,7 @@ import { countMemoPages } from '../../../content/memorisation/pages';
 import type { MemoText } from '../../../content/memorisation/texts';
 import { hasReading } from '../../../domain/memorisation/masking';
 import { countReviews, isDue, type MemoRecord } from '../../../domain/memorisation/record';
-import type { Grade } from '../../../domain/memorisation/schedule';
+import type { Grade, Level } from '../../../domain/memorisation/schedule';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { gradeReview } from '../../../state/memorisation/memoActions';
@@ -13,13 +13,13 @@ import { reviewPageChanged, selectReviewPageIndex } from '../../../state/memoris
 import type { Undo } from '../../../state/types';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { ScrollContent } from '../../../ui/ScrollContent';
 import { StackScreen } from '../../../ui/StackScreen';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { useKeepAwake } from '../../shared/useKeepAwake';
 import { useToday } from '../../shared/useNow';
 import { MemoPageView } from '../text/MemoPageView';
 import { useMemoPage } from '../text/useMemoPage';
+import { useRevealedWords } from '../text/useRevealedWords';
 import { GradeButtons } from './GradeButtons';
 import { PageBar } from './PageBar';
 import { PracticeCard } from './PracticeCard';
@@ -36,7 +36,8 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
   const today = useToday();
   const [result, setResult] = useState<{ previousRecord: MemoRecord; undo: Undo } | null>(null);
   const [practiceLevel, setPracticeLevel] = useState(record.level);
-  const [isAllRevealed, setAllRevealed] = useState(false);
+  const revealedWords = useRevealedWords();
+  const { isAllRevealed, setAllRevealed } = revealedWords;
   useKeepAwake();
 
   // The screen behind the result dialog keeps the state from before the grade.
@@ -58,6 +59,11 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
     dispatch(reviewPageChanged({ ...reviewKey, pageIndex: nextPageIndex }));
   }
 
+  function changePracticeLevel(nextLevel: Level): void {
+    setAllRevealed(false);
+    setPracticeLevel(nextLevel);
+  }
+
   function submitGrade(grade: Grade): void {
     const undo = dispatch(gradeReview(record.id, grade));
     if (undo) setResult({ previousRecord: record, undo });
@@ -71,6 +77,16 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
   function finishPractice(): void {
     navigation.goBack();
     changePage(0);
+  }
+
+  function renderHeader(): ReactNode {
+    if (isPractice)
+      return <PracticeCard record={record} today={today} level={level} onLevelChange={changePracticeLevel} />;
+    const isFirstReview = reviewedRecord.intervalDays === 0;
+    return (
+      isFirstReview &&
+      pageIndex === 0 && <Banner icon="lightbulb-on-outline" message={t('review.firstReviewHint')} />
+    );
   }
 
   function renderFooter(): ReactNode {
@@ -100,15 +116,12 @@ export function Review({ record, text }: { record: MemoRecord; text: MemoText })
       toolbar={pageCount > 1 && <PageBar pageIndex={pageIndex} pageCount={pageCount} onChange={changePage} />}
       footer={renderFooter()}
     >
-      <ScrollContent key={pageIndex}>
-        {isPractice && (
-          <PracticeCard record={record} today={today} level={level} onLevelChange={setPracticeLevel} />
-        )}
-        {!isPractice && reviewedRecord.intervalDays === 0 && pageIndex === 0 && (
-          <Banner icon="lightbulb-on-outline" message={t('review.firstReviewHint')} />
-        )}
-        <MemoPageView key={level} page={page} level={isAllRevealed ? 0 : level} reviewCount={reviewCount} />
-      </ScrollContent>
+      <MemoPageView
+        key={pageIndex}
+        page={page}
+        header={renderHeader()}
+        masking={{ level, reviewCount, revealedWords }}
+      />
       {result && isFocused && (
         <ResultDialog
           record={record}

@@ -26,10 +26,11 @@ export function CalendarCard({ months, today }: { months: readonly MonthCount[];
   const { formatMonth } = useFormat();
   const [openMonth, setOpenMonth] = useState<MonthCount | null>(null);
   const getIntensity = createIntensityScale(months.flatMap(({ days }) => days.map(({ count }) => count)));
+  const startedMonths = months.filter(({ firstDate, count }) => firstDate <= today || count > 0);
   return (
     <Card title={t('statistics.calendar')}>
       <View style={styles.months}>
-        {months.map((month) => (
+        {startedMonths.map((month) => (
           <Touchable key={month.firstDate} onPress={() => setOpenMonth(month)} style={styles.month}>
             <Text variant="caption" maxScale={1.2}>
               {formatMonth(month.firstDate)}

@@ -17,12 +17,12 @@ export function MemorisationCard({
   const { formatNumber } = useFormat();
   const bars = LEVELS.map((level) => {
     const value = records.filter((record) => record.level === level).length;
-    const label = t(`memorisation:shortLevels.level${level}`);
+    const label = t(`statistics.levels.level${level}`);
     const valueText = formatNumber(value);
     return {
       value,
       label,
-      valueText,
+      valueText: value > 0 ? valueText : undefined,
       description: `${t(`memorisation:levels.level${level}`)}: ${valueText}`,
       isHighlighted: level === MAX_LEVEL,
     };

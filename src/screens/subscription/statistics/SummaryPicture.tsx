@@ -27,7 +27,7 @@ export function SummaryPicture({ statistics, reviewCount, ref }: SummaryPictureP
   const [topDhikr] = statistics.dhikrTotals;
   const figures = [
     { label: t('statistics.figures.activeDayCount'), value: statistics.activeDayCount },
-    { label: t('statistics.figures.longestStreak'), value: statistics.longestStreak },
+    { label: t('summary.streak'), value: statistics.longestStreak },
     reviewCount > 0
       ? { label: t('summary.reviews'), value: reviewCount }
       : { label: t('statistics.figures.activeDayAverage'), value: statistics.activeDayAverage },
