@@ -10,7 +10,7 @@ import { AccentCard, Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ScrollContent } from '../../../ui/ScrollContent';
 import { Text } from '../../../ui/Text';
-import { DhikrTotalBar } from '../../dhikr/DhikrTotalBar';
+import { DhikrTotalBar } from '../../shared/DhikrTotalBar';
 import { StartCountingButton } from '../../dhikr/StartCountingButton';
 import { CalendarCard } from './CalendarCard';
 import { MemorisationCard } from './MemorisationCard';
