@@ -31,7 +31,7 @@ test('acceptance 1: offline after a fresh install, surah 2 opens with all layers
   const verse = getVerseItem(page, '2:2');
   await expect(verse.getByTestId('layer-arabic')).toContainText(getVerse({ surah: 2, ayah: 2 }).arabic);
   await expect(verse.getByTestId('layer-reading')).toContainText('Zâlikel kitâbü');
-  await expect(verse.getByTestId('layer-meaning')).toContainText('şüphe');
+  await expect(verse.getByTestId('layer-meaning')).toHaveText(getVerse({ surah: 2, ayah: 2 }).meaning);
 
   await page.getByRole('checkbox', { name: 'Meal' }).click();
   await expect(page.getByTestId('layer-meaning')).toHaveCount(0);
