@@ -16,7 +16,11 @@ export function ScrollingSheet({ header, children, ref }: ScrollingSheetProps) {
     <View style={styles.frame}>
       {/* Shows when iOS bounces past the end, where the frame's accent colour would otherwise. */}
       <View style={[styles.backdrop, { backgroundColor: palette.paper }]} />
-      <ScrollView ref={ref} contentContainerStyle={[styles.content, { backgroundColor: palette.header }]}>
+      <ScrollView
+        ref={ref}
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { backgroundColor: palette.header }]}
+      >
         {header}
         <SurfaceContext value="paper">
           <View style={[styles.sheet, { backgroundColor: palette.paper }]}>{children}</View>
