@@ -1,6 +1,7 @@
 import { colord } from 'colord';
 import packageJson from '../../package.json';
 import { settings } from '../../src/i18n/tr/settings';
+import { widgets } from '../../src/i18n/tr/widgets';
 import { createPalette } from '../../src/ui/theme/palette';
 import { expect, test } from './support/test';
 
@@ -61,7 +62,11 @@ test('volume counting that is switched on in the settings works in the counter',
 test('every tool and link in More opens a screen', async ({ app, page }) => {
   const { tools, links } = settings.more;
   await app.launch('/more');
-  for (const title of [...Object.values(tools), ...Object.values(links).map((link) => link.title)]) {
+  for (const title of [
+    ...Object.values(tools),
+    ...Object.values(links).map((link) => link.title),
+    widgets.title,
+  ]) {
     await page.getByTestId('more-screen').getByText(title, { exact: true }).click();
     await expect(page, title).not.toHaveURL(/\/more$/);
     await page.getByRole('button', { name: 'Geri', exact: true }).click();

@@ -45,6 +45,7 @@ export function MoreScreen() {
           <LinkRow routeName="Settings" />
           <LinkRow routeName="PrayerSettings" />
           <LinkRow routeName="AdhanSettings" />
+          <WidgetsRow />
           <AccountRow />
           <LinkRow routeName="Sources" />
         </ListCard>
@@ -59,6 +60,19 @@ export function MoreScreen() {
         </View>
       </ScrollContent>
     </TabScreen>
+  );
+}
+
+function WidgetsRow() {
+  const { t } = useTranslation('widgets');
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon="widgets-outline"
+      title={t('title')}
+      subtitle={t('subtitle')}
+      onPress={() => navigation.navigate('Widgets')}
+    />
   );
 }
 
