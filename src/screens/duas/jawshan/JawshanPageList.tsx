@@ -82,6 +82,8 @@ function RowList({
   onJump,
 }: RowListProps) {
   const [initialIndex] = useState(topIndex);
+  // Measuring rows above the viewport during the initial scroll shifts it, so none is mounted before a drag.
+  const [drawDistance, setDrawDistance] = useState(0);
 
   // FlashList estimates heights by item type. Rows overlap if the estimate for those above
   // `initialScrollIndex` changes during the first layout, so they have a type of their own.
@@ -108,7 +110,8 @@ function RowList({
       keyExtractor={(_row, index) => String(index)}
       getItemType={getRowType}
       renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      onScrollBeginDrag={() => setDrawDistance(DRAW_DISTANCE)}
       initialScrollIndex={initialIndex}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={onViewableItemsChanged}
