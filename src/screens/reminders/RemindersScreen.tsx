@@ -55,8 +55,6 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
       }
     >
       <FlashList
-        // FlashList can render no rows after its data was emptied while the screen was hidden.
-        key={items.length === 0 ? 'empty' : 'filled'}
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => (typeof item === 'string' ? 'heading' : item.kind)}
