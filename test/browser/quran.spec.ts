@@ -99,6 +99,11 @@ test('an invalid link names the valid range', async ({ app, page }) => {
   }
 });
 
+test('the basmala has its own line on the first page', async ({ app, page }) => {
+  await app.launch('/mushaf/1');
+  expect(await page.getByTestId('mushaf-page').innerText()).toContain('\u06DD١\n');
+});
+
 test('a tap on a verse of a page shows its bar', async ({ app, page }) => {
   await app.launch('/mushaf/604');
   await page.getByTestId('page-verse-113:1').click();

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Layers } from '../../domain/settings';
-import type { ShareableText } from '../../domain/shareableText';
+import { formatShareableText, type ShareableText } from '../../domain/shareableText';
 import { useAppSelector } from '../../state/hooks';
 import { Icon } from '../../ui/Icon';
 import { LayeredText } from '../../ui/LayeredText';
@@ -13,7 +13,8 @@ import { SurfaceContext, ThemeContext, useTheme } from '../../ui/theme/context';
 import { createPalette } from '../../ui/theme/palette';
 import { RADIUS } from '../../ui/theme/tokens';
 
-const TEXT_SCALE = 0.85;
+const TEXT_SCALES = { short: 0.85, long: 0.68 };
+const MAX_SHORT_TEXT_LENGTH = 400;
 const ARCH_RADIUS = 64;
 
 interface SharePictureProps {
@@ -30,6 +31,7 @@ export function SharePicture({ text, layers, ref }: SharePictureProps) {
     useAppSelector((state) => state.settings.accent),
     'light',
   );
+  const isLong = formatShareableText(text, layers).length > MAX_SHORT_TEXT_LENGTH;
   return (
     <ThemeContext value={{ ...theme, palette, scheme: 'light', fontScale: 1 }}>
       <View ref={ref} collapsable={false} testID="share-picture">
@@ -47,7 +49,7 @@ export function SharePicture({ text, layers, ref }: SharePictureProps) {
                 reading={text.reading ?? ''}
                 meaning={text.meaning}
                 layers={layers}
-                scale={TEXT_SCALE}
+                scale={isLong ? TEXT_SCALES.long : TEXT_SCALES.short}
                 centered
               />
               <View style={styles.attribution}>

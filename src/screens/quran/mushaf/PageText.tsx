@@ -1,6 +1,7 @@
 import { Fragment, memo } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { getPage, getRangeVerses } from '../../../content/quran';
+import { getVerseSeparator } from '../../../domain/quran/mushaf';
 import type { Verse } from '../../../domain/quran/types';
 import { formatVerseKey } from '../../../domain/quran/verseKey';
 import { useAppSelector } from '../../../state/hooks';
@@ -34,7 +35,7 @@ export const PageText = memo(function PageText({ page, selectedVerse, onSelectVe
           <ArabicText scale={scale} centered>
             {getRangeVerses(segment).map((verse) => (
               <Fragment key={verse.ayah}>
-                {verse.ayah > segment.fromAyah && ' '}
+                {verse.ayah > segment.fromAyah && getVerseSeparator(verse)}
                 <NativeText
                   testID={`page-verse-${formatVerseKey(verse)}`}
                   suppressHighlighting
@@ -55,6 +56,7 @@ export const PageText = memo(function PageText({ page, selectedVerse, onSelectVe
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
+    justifyContent: 'center',
     margin: FRAME_MARGIN,
     paddingHorizontal: 12,
     paddingVertical: 4,
