@@ -64,7 +64,6 @@ export async function getLaunchPath({ notificationLinks }: Services): Promise<st
 /** A link comes first, then the counter that was open when the app was killed, then onboarding. */
 export function getInitialState(launchPath: string | null, state: RootState): InitialState | undefined {
   const path = launchPath ?? state.counterStatus.openPath;
-  if (path === null && !state.settings.onboardingComplete && 'Onboarding' in stackRoutes)
-    return { routes: [{ name: 'Onboarding' }] };
+  if (path === null && !state.settings.onboardingComplete) return { routes: [{ name: 'Onboarding' }] };
   return parsePath(path ?? '');
 }

@@ -1,17 +1,21 @@
-import { accountReducers } from './account/reducers';
+import { accountReducer } from './account/account';
 import { syncStatusReducer } from './account/syncStatus';
 import { counterStatusReducer } from './counter/counterStatus';
 import { counters, goals } from './counter/records';
 import { talliesReducer } from './counter/tallies';
-import { duasReducers } from './duas/reducers';
-import { memorisationReducers } from './memorisation/reducers';
-import { notificationsReducers } from './notifications/reducers';
-import { prayerReducers } from './prayer/reducers';
-import { quranReducers } from './quran/reducers';
+import { duaFavorites, jawshanPositions } from './duas/records';
+import { memoRecords } from './memorisation/records';
+import { reviewPositionsReducer } from './memorisation/reviewPositions';
+import { dailyAlerts, prayerAlerts, reminders } from './notifications/records';
+import { calendarsReducer } from './prayer/calendars';
+import { prayerStatusReducer } from './prayer/prayerStatus';
+import { regions } from './prayer/records';
+import { bookmarks, readingPositions } from './quran/records';
 import { settingsReducer } from './settings';
 import { storageStatusReducer } from './storageStatus';
 import { entitlementReducer } from './subscription/entitlement';
-import { toolsReducers } from './tools/reducers';
+import { qada } from './tools/qada';
+import { widgetStatusReducer } from './widgets/widgetStatus';
 
 /** Each is stored by redux-persist under its key here, so renaming a key needs a migration. */
 export const persistedReducers = {
@@ -20,13 +24,21 @@ export const persistedReducers = {
   goals: goals.reducer,
   counterStatus: counterStatusReducer,
   entitlement: entitlementReducer,
-  ...quranReducers,
-  ...duasReducers,
-  ...prayerReducers,
-  ...notificationsReducers,
-  ...memorisationReducers,
-  ...accountReducers,
-  ...toolsReducers,
+  bookmarks: bookmarks.reducer,
+  readingPositions: readingPositions.reducer,
+  duaFavorites: duaFavorites.reducer,
+  jawshanPositions: jawshanPositions.reducer,
+  regions: regions.reducer,
+  prayerStatus: prayerStatusReducer,
+  calendars: calendarsReducer,
+  reminders: reminders.reducer,
+  prayerAlerts: prayerAlerts.reducer,
+  dailyAlerts: dailyAlerts.reducer,
+  memoRecords: memoRecords.reducer,
+  reviewPositions: reviewPositionsReducer,
+  account: accountReducer,
+  qada: qada.reducer,
+  widgetStatus: widgetStatusReducer,
 };
 
 export const reducers = {

@@ -1,3 +1,0 @@
-import { accountReducer } from './account';
-
-export const accountReducers = { account: accountReducer };

@@ -1,7 +1,0 @@
-import { memoRecords } from './records';
-import { reviewPositionsReducer } from './reviewPositions';
-
-export const memorisationReducers = {
-  memoRecords: memoRecords.reducer,
-  reviewPositions: reviewPositionsReducer,
-};

@@ -1,3 +1,0 @@
-import { bookmarks, readingPositions } from './records';
-
-export const quranReducers = { bookmarks: bookmarks.reducer, readingPositions: readingPositions.reducer };
