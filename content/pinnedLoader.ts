@@ -12,7 +12,7 @@ export interface PinnedLoaderOptions {
   timeoutMs: number;
 }
 
-export type PinnedFileResult = { ok: true; data: Buffer } | { ok: false; reason: string };
+type PinnedFileResult = { ok: true; data: Buffer } | { ok: false; reason: string };
 
 function verifyChecksum(file: PinnedFile, data: Buffer): PinnedFileResult {
   const actual = computeSha256(data);

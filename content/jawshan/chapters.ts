@@ -1,6 +1,6 @@
 import { normalizeEncoding } from './encoding';
 
-export interface ArabicChapter {
+interface ArabicChapter {
   invocations: string[];
   refrain: string;
 }

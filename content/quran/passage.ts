@@ -10,7 +10,7 @@ import type { BuildContext } from '../context';
 import { getElmaliliMeaning, getRowwadMeaning } from './meanings';
 import { loadTanzilVerses, type TanzilVerse } from './tanzil';
 
-export interface Passage {
+interface Passage {
   /** Exact Tanzil text. Verses are joined by one space. */
   arabic: string;
   reading: string;

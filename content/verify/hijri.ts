@@ -1,11 +1,7 @@
 import { MS_PER_DAY } from '../../src/domain/dates';
-import {
-  listReligiousDaysBetween,
-  toCivilDate,
-  toMonthIndex,
-  type ReligiousDayId,
-} from '../../src/domain/hijri';
+import { toCivilDate, toMonthIndex } from '../../src/domain/hijri/calendar';
 import { estimateStartEpochDay } from '../../src/domain/hijri/monthStarts';
+import { listReligiousDaysBetween, type ReligiousDayId } from '../../src/domain/hijri/religiousDays';
 import { readTimesCsv } from './prayerTimesReference';
 import type { VerificationResult } from './result';
 

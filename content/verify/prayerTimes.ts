@@ -1,4 +1,5 @@
-import { getTimes, TIME_NAMES, type Region } from '../../src/domain/prayer';
+import { getTimes } from '../../src/domain/prayer/getTimes';
+import { type Region, TIME_NAMES } from '../../src/domain/prayer/types';
 import {
   getErrorMinutes,
   getPercentWithin,

@@ -1,4 +1,4 @@
-import { getQiblaClock } from '../../src/domain/qibla';
+import { getQiblaClock } from '../../src/domain/qibla/clock';
 import {
   getErrorMinutes,
   getPercentWithin,

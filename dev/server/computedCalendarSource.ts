@@ -1,7 +1,7 @@
 import type { CalendarSource } from '../../server/services';
 import { listDistricts, listProvinces } from '../../src/content/regions';
 import { countDaysBetween, getMonthStart, listDates } from '../../src/domain/dates';
-import { getTimes } from '../../src/domain/prayer';
+import { getTimes } from '../../src/domain/prayer/getTimes';
 
 // The range is wider than Diyanet's, because the preview's clock can be set to another year.
 const PAST_MONTH_COUNT = 24;

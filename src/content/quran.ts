@@ -10,7 +10,7 @@ import type {
 } from '../domain/quran/types';
 import { formatVerseKey, isInRange } from '../domain/quran/verseKey';
 
-export { getVerseMeaning, listMeanings } from '../domain/quran/meaning';
+export { getVerseMeaning } from '../domain/quran/meaning';
 
 function getByNumber<Item>(items: Item[], number: number, parameterName: string): Item {
   const item = items[number - 1];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { isTimeZoneSupported } from '../domain/prayer';
+import { isTimeZoneSupported } from '../domain/prayer/timeZone';
 import { listCalendarIds } from '../domain/regions/calendarIds';
 import {
   listDistricts,

@@ -6,7 +6,7 @@ const MIN_BAR_HEIGHT = 4;
 // Longer figures would touch their neighbours at the normal size.
 const MAX_NORMAL_VALUE_LENGTH = 5;
 
-export interface ChartBar {
+interface ChartBar {
   value: number;
   /** Drawn below the bar. */
   label: string;

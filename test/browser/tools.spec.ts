@@ -1,4 +1,4 @@
-import { getTimes } from '../../src/domain/prayer';
+import { getTimes } from '../../src/domain/prayer/getTimes';
 import { BERLIN, createPrayerSlices, USKUDAR } from '../support/prayerSeed';
 import { createRecordTable } from '../support/seedData';
 import { expect, test } from './support/test';

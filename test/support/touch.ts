@@ -1,6 +1,6 @@
 import type { CDPSession } from '@playwright/test';
 
-export interface TouchPoint {
+interface TouchPoint {
   x: number;
   y: number;
   id?: number;

@@ -8,7 +8,7 @@ import type { SelectableEdition, Verse, VerseRange } from '../../domain/quran/ty
 import { getPage, getRangeVerses, getSurah, getVerseMeaning } from '../quran';
 import type { MemoText } from './texts';
 
-export interface PageOptions {
+interface PageOptions {
   edition: SelectableEdition;
   includesReading: boolean;
   includesMeaning: boolean;

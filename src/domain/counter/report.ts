@@ -5,7 +5,7 @@ import type { Tally } from './tally';
 const DAYS_PER_WEEK = 7;
 
 /** Both ends are inclusive. */
-export interface DateRange {
+interface DateRange {
   from: IsoDate;
   to: IsoDate;
 }

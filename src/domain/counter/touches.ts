@@ -6,13 +6,13 @@ const MAX_SCROLL_AREA_SLIDE = 10;
 const TREMOR_INTERVAL_MS = 250;
 const REST_RANGE_MS = { min: 3000, max: 15_000 };
 
-export interface PadTouch {
+interface PadTouch {
   id: number;
   x: number;
   y: number;
 }
 
-export interface PadLayout {
+interface PadLayout {
   width: number;
   /** The height of the scrolling text at the top of the pad, or 0 if the text does not scroll. */
   scrollAreaHeight: number;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { getWeekday } from '../dates';
-import { isMonthEstimated, listHijriMonthDates, listMonthWeeks } from '.';
+import { isMonthEstimated, listHijriMonthDates } from './calendar';
+import { listMonthWeeks } from './monthGrid';
 
 const anyMonth = fc.record({
   year: fc.integer({ min: 1430, max: 1470 }),

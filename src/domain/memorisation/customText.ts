@@ -3,7 +3,7 @@ import type { MemoLine } from './page';
 import { CUSTOM_FIELD_MAX_LENGTHS, type CustomFields } from './record';
 
 export type CustomFieldName = keyof CustomFields;
-export type CustomFieldError = 'empty' | 'tooLong';
+type CustomFieldError = 'empty' | 'tooLong';
 
 export const CUSTOM_FIELD_NAMES: readonly CustomFieldName[] = ['customTitle', 'customText', 'customMeaning'];
 

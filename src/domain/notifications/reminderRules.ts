@@ -4,7 +4,7 @@ import { cleanText } from '../text/normalize';
 import { MAX_REMINDER_TITLE_LENGTH, type ReminderFields, type ReminderKind } from './records';
 import { DAY_PRESETS } from './schedule';
 
-export type ReminderError = 'titleMissing' | 'titleTooLong' | 'daysMissing' | 'stepsMissing';
+type ReminderError = 'titleMissing' | 'titleTooLong' | 'daysMissing' | 'stepsMissing';
 
 export function createReminderDraft(id: string, kind: ReminderKind): ReminderFields {
   return {

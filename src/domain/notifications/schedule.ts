@@ -9,7 +9,7 @@ export const DAY_PRESETS = {
   weekdays: [1, 2, 3, 4, 5],
   weekend: [6, 0],
 };
-export type DayPreset = keyof typeof DAY_PRESETS;
+type DayPreset = keyof typeof DAY_PRESETS;
 export const DAY_PRESET_NAMES: readonly DayPreset[] = ['everyDay', 'weekdays', 'weekend'];
 
 export function sortDays(days: readonly number[]): number[] {

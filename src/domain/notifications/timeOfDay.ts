@@ -7,7 +7,7 @@ export interface TimeOfDay {
 }
 
 export type TimeError = 'empty' | 'malformed' | 'hourRange' | 'minuteRange';
-export type TimeResult = { ok: true; time: string } | { ok: false; error: TimeError };
+type TimeResult = { ok: true; time: string } | { ok: false; error: TimeError };
 
 // The separator is optional, because numeric keypads have no colon: 630 is 06:30, and 6 is 06:00.
 const TYPED_TIME = /^(\d{1,2})(?: ?[:.,\u066B\u060C]? ?(\d{2}))?$/;

@@ -3,7 +3,9 @@ import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 
 import { addDays, listDates, MS_PER_MINUTE } from '../dates';
-import { ASR_RULES, getDayTimestamps, getTimes, METHOD_IDS, TIME_NAMES } from '.';
+import { getTimes } from './getTimes';
+import { getDayTimestamps } from './timeline';
+import { ASR_RULES, METHOD_IDS, TIME_NAMES } from './types';
 
 const createRegion = (id, country, lat, lon, tz) => ({ id, country, lat, lon, tz, method: 'diyanet' });
 const ADANA = createRegion('Adana', 'TR', 36.9862, 35.3253, 'Europe/Istanbul');

@@ -13,7 +13,7 @@ export interface PrayerTime {
 }
 
 /** `current` or `next` is null if the row that would determine it is missing. */
-export interface TimelinePosition {
+interface TimelinePosition {
   current: PrayerTime | null;
   next: PrayerTime | null;
 }

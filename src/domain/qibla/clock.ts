@@ -6,7 +6,7 @@ import { toSolarDate, toZonedTime } from '../prayer/timeZone';
 import type { Region } from '../prayer/types';
 import { getQiblaBearing } from './direction';
 
-export interface QiblaClock {
+interface QiblaClock {
   /** `sun`: the sun stands over the qibla. `shadow`: a vertical object's shadow points to the qibla. */
   indicator: 'sun' | 'shadow';
   /** HH:mm in the region's time zone. */

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '../dates';
-import { getKaabaDistanceKm, getQiblaBearing, getQiblaClock } from '.';
+import { getQiblaClock } from './clock';
+import { getKaabaDistanceKm, getQiblaBearing } from './direction';
 
 const BERLIN = { lat: 52.5244, lon: 13.4105, tz: 'Europe/Berlin' };
 const LOS_ANGELES = { lat: 34.0522, lon: -118.2437, tz: 'America/Los_Angeles' };

@@ -1,6 +1,6 @@
 import { toArabicDigits } from '../text/digits';
 
-export interface TextRun {
+interface TextRun {
   text: string;
   isMark: boolean;
 }

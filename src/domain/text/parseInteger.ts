@@ -7,7 +7,7 @@ export interface IntegerRange {
 }
 
 export type IntegerError = 'empty' | 'notNumber' | 'notInteger' | 'belowMinimum' | 'aboveMaximum';
-export type IntegerResult = { ok: true; value: number } | { ok: false; error: IntegerError };
+type IntegerResult = { ok: true; value: number } | { ok: false; error: IntegerError };
 
 const UNGROUPED_INTEGER = /^[+-]?\d+$/;
 // A separator groups thousands only if exactly three digits follow it: 4.444 is 4444, 3,5 is a fraction.

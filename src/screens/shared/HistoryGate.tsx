@@ -12,7 +12,7 @@ export function HistoryGate({ sinceDate, children }: { sinceDate?: IsoDate; chil
   return isLoaded ? children : <HistoryLoader />;
 }
 
-export function HistoryLoader() {
+function HistoryLoader() {
   const dispatch = useAppDispatch();
   const [error, setError] = useState<unknown>(null);
   const loadHistory = useCallback(() => void dispatch(loadFullHistory()).catch(setError), [dispatch]);

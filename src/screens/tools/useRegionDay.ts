@@ -1,5 +1,6 @@
 import { toLocalDate } from '../../domain/dates';
-import { getCurrentHijriDate, toHijri } from '../../domain/hijri';
+import { toHijri } from '../../domain/hijri/calendar';
+import { getCurrentHijriDate } from '../../domain/hijri/current';
 import { toZonedDate } from '../../domain/prayer/timeZone';
 import { useAppSelector } from '../../state/hooks';
 import { selectNearbyDays, selectRegion } from '../../state/prayer/selectors';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Identifies one pass through a record's pages. A grade from any device changes `reviewCount`. */
-export interface ReviewKey {
+interface ReviewKey {
   id: string;
   reviewCount: number;
   isPractice: boolean;

@@ -4,7 +4,7 @@ import type { AppThunk } from '../types';
 import { storeEntitlementReceived } from './entitlement';
 
 /** `notFound`: the store has no active subscription. `unavailable`: this build has no billing. */
-export type BillingResult = 'subscribed' | 'notFound' | 'unavailable' | BillingFailure;
+type BillingResult = 'subscribed' | 'notFound' | 'unavailable' | BillingFailure;
 
 function requestEntitlement(method: keyof Billing): AppThunk<Promise<BillingResult>> {
   return async (dispatch, getState, { services: { billing, clock } }) => {

@@ -3,7 +3,8 @@ import { BERLIN, createPrayerSlices, USKUDAR } from '../../../test/support/praye
 import { createWidgetTimeline } from '../../../test/support/widgetStore';
 import { getDailyVerse } from '../../content/dailyVerse';
 import { listDates, MS_PER_DAY } from '../../domain/dates';
-import { getTimelinePosition, getTimes } from '../../domain/prayer';
+import { getTimes } from '../../domain/prayer/getTimes';
+import { getTimelinePosition } from '../../domain/prayer/timeline';
 import { getWidgetEntry } from '../../domain/widgets/entries';
 
 const REYKJAVIK = { ...BERLIN, lat: 64.14, lon: -21.9, tz: 'Atlantic/Reykjavik' };

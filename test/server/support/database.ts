@@ -7,7 +7,7 @@ import {
   runQuery,
 } from '../../../dev/server/postgres';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IsoDate } from '../../../domain/dates';
-import { type ReligiousDay, toHijri } from '../../../domain/hijri';
+import { toHijri } from '../../../domain/hijri/calendar';
+import type { ReligiousDay } from '../../../domain/hijri/religiousDays';
 import { formatHijriDate } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Star } from '../../../ui/Star';

@@ -1,13 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import {
-  type HijriMonth,
-  isMonthEstimated,
-  type ReligiousDay,
-  toHijri,
-  toMonthIndex,
-} from '../../../domain/hijri';
+import { type HijriMonth, isMonthEstimated, toHijri, toMonthIndex } from '../../../domain/hijri/calendar';
+import type { ReligiousDay } from '../../../domain/hijri/religiousDays';
 import { useFormat } from '../../../i18n/useFormat';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays, type IsoDate } from '../../../domain/dates';
-import {
-  addHijriMonths,
-  type HijriMonth,
-  listMonthWeeks,
-  listReligiousDaysBetween,
-  toCivilDate,
-} from '../../../domain/hijri';
+import { addHijriMonths, type HijriMonth, toCivilDate } from '../../../domain/hijri/calendar';
+import { listMonthWeeks } from '../../../domain/hijri/monthGrid';
+import { listReligiousDaysBetween } from '../../../domain/hijri/religiousDays';
 import { formatHijriMonth } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Card } from '../../../ui/Card';

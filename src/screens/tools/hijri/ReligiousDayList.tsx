@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listReligiousDays, type ReligiousDay } from '../../../domain/hijri';
+import { listReligiousDays, type ReligiousDay } from '../../../domain/hijri/religiousDays';
 import { useFormat } from '../../../i18n/useFormat';
 import { ListCard } from '../../../ui/Card';
 import type { IconName } from '../../../ui/Icon';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../../domain/dates';
-import { listHijriMonthDates, listReligiousDaysBetween } from '../../../domain/hijri';
+import { listHijriMonthDates } from '../../../domain/hijri/calendar';
+import { listReligiousDaysBetween } from '../../../domain/hijri/religiousDays';
 import { formatHijriDate } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Divider } from '../../../ui/Divider';

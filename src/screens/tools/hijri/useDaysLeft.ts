@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../../domain/dates';
-import { getCurrentOccasion, type ReligiousDay } from '../../../domain/hijri';
+import { getCurrentOccasion } from '../../../domain/hijri/current';
+import type { ReligiousDay } from '../../../domain/hijri/religiousDays';
 import type { RegionDay } from '../useRegionDay';
 
-export interface DaysLeft {
+interface DaysLeft {
   /** Negative once the day has passed. A holy night stays at 0 after midnight, until imsak. */
   count: number;
   text: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toZonedDate } from '../../../domain/prayer/timeZone';
 import type { Region } from '../../../domain/prayer/types';
-import { getQiblaClock } from '../../../domain/qibla';
+import { getQiblaClock } from '../../../domain/qibla/clock';
 import { formatPrayerTime } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Card } from '../../../ui/Card';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getKaabaDistanceKm, getQiblaBearing, MIN_RELIABLE_DISTANCE_KM } from '../../../domain/qibla';
+import { MIN_RELIABLE_DISTANCE_KM } from '../../../domain/qibla/compass';
+import { getKaabaDistanceKm, getQiblaBearing } from '../../../domain/qibla/direction';
 import { formatRegionName } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';

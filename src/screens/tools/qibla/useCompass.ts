@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Animated, Easing } from 'react-native';
-import { getGuidance, type Guidance, unwrapHeading } from '../../../domain/qibla';
+import { getGuidance, type Guidance, unwrapHeading } from '../../../domain/qibla/compass';
 import { useServices } from '../../../services/context';
 import type { HeadingFailure, HeadingResult } from '../../../services/location';
 import type { Unsubscribe } from '../../../services/types';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../domain/dates';
-import { getCurrentOrNextRamadan, listHijriMonthDates, toCivilDate } from '../../../domain/hijri';
+import { getCurrentOrNextRamadan, listHijriMonthDates, toCivilDate } from '../../../domain/hijri/calendar';
 import { formatRegionName } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';

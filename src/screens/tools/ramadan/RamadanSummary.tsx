@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../../domain/dates';
-import { type HijriMonth, listHijriMonthDates, toCivilDate } from '../../../domain/hijri';
+import { type HijriMonth, listHijriMonthDates, toCivilDate } from '../../../domain/hijri/calendar';
 import { formatHijriDate, formatPrayerTime } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../../../ui/Text';

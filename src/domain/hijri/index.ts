@@ -1,4 +1,0 @@
-export * from './calendar';
-export * from './current';
-export * from './monthGrid';
-export * from './religiousDays';

@@ -1,3 +1,0 @@
-export * from './clock';
-export * from './compass';
-export * from './direction';
