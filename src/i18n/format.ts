@@ -1,4 +1,4 @@
-import { getWeekday, type IsoDate } from '../domain/dates';
+import { getDayOfMonth, getWeekday, type IsoDate } from '../domain/dates';
 import type { Language } from '../domain/language';
 import { toArabicDigits } from '../domain/text/digits';
 
@@ -51,7 +51,7 @@ function createFormatter(language: Language) {
   }
 
   function formatDate(date: IsoDate, { withYear = false, withWeekday = false } = {}): string {
-    const text = `${formatDigits(Number(date.slice(8)))} ${formatMonth(date, { withYear })}`;
+    const text = `${formatDigits(getDayOfMonth(date))} ${formatMonth(date, { withYear })}`;
     if (!withWeekday) return text;
     const weekday = formatWeekday(getWeekday(date));
     return language === 'ar' ? `${weekday} ${text}` : `${text} ${weekday}`;

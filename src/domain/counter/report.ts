@@ -1,8 +1,6 @@
-import { addDays, getMonthStart, getWeekStart, type IsoDate, listDates } from '../dates';
+import { addDays, DAYS_PER_WEEK, getMonthStart, getWeekStart, type IsoDate, listDates } from '../dates';
 import type { DhikrId, DhikrRef } from './dhikrId';
 import type { Tally } from './tally';
-
-const DAYS_PER_WEEK = 7;
 
 /** Both ends are inclusive. */
 interface DateRange {

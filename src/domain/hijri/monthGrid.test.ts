@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getWeekday } from '../dates';
 import { isMonthEstimated, listHijriMonthDates } from './calendar';
-import { listMonthWeeks } from './monthGrid';
+import { listHijriMonthWeeks } from './monthGrid';
 
 const anyMonth = fc.record({
   year: fc.integer({ min: 1430, max: 1470 }),
@@ -11,7 +11,7 @@ const anyMonth = fc.record({
 it('holds each date of the month once, in order', () => {
   fc.assert(
     fc.property(anyMonth, (month) => {
-      expect(listMonthWeeks(month).flat().filter(Boolean)).toEqual(listHijriMonthDates(month));
+      expect(listHijriMonthWeeks(month).flat().filter(Boolean)).toEqual(listHijriMonthDates(month));
     }),
   );
 });
@@ -19,7 +19,7 @@ it('holds each date of the month once, in order', () => {
 it('puts each date in the column of its weekday, from Monday', () => {
   fc.assert(
     fc.property(anyMonth, (month) => {
-      const cells = listMonthWeeks(month).flat();
+      const cells = listHijriMonthWeeks(month).flat();
       expect(cells.filter((date, index) => date && getWeekday(date) !== (index + 1) % 7)).toEqual([]);
     }),
   );

@@ -1,11 +1,11 @@
-import { addDays, getWeekday } from '../dates';
+import { addDays, DAYS_PER_WEEK, getWeekday, WEEKDAYS_FROM_MONDAY } from '../dates';
 import { toTimestamp, toZonedDate } from '../prayer/timeZone';
 import type { WeeklySchedule } from './records';
 import type { NotificationTrigger } from './types';
 
 /** Each is in display order, from Monday. */
 export const DAY_PRESETS = {
-  everyDay: [1, 2, 3, 4, 5, 6, 0],
+  everyDay: WEEKDAYS_FROM_MONDAY,
   weekdays: [1, 2, 3, 4, 5],
   weekend: [6, 0],
 };
@@ -24,9 +24,9 @@ export function findDayPreset(days: readonly number[]): DayPreset | undefined {
 export function getNextOccurrence({ days, time }: WeeklySchedule, timeZone: string, now: number): number {
   const today = toZonedDate(now, timeZone);
   const timestamps = days.map((day) => {
-    const date = addDays(today, (day - getWeekday(today) + 7) % 7);
+    const date = addDays(today, (day - getWeekday(today) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
     const timestamp = toTimestamp(date, time, timeZone);
-    return timestamp > now ? timestamp : toTimestamp(addDays(date, 7), time, timeZone);
+    return timestamp > now ? timestamp : toTimestamp(addDays(date, DAYS_PER_WEEK), time, timeZone);
   });
   return Math.min(...timestamps);
 }

@@ -1,11 +1,17 @@
 import { type DhikrTotal, sumByDate, sumByDhikr, sumCounts } from '../counter/report';
 import { getRunId, type Tally } from '../counter/tally';
-import { countDaysBetween, getMonthStart, getWeekStart, type IsoDate, listMonthDates } from '../dates';
+import {
+  DAYS_PER_WEEK,
+  getMonthStart,
+  getYear,
+  type IsoDate,
+  listMonthDates,
+  splitIntoWeeks,
+} from '../dates';
 import type { MemoRecord } from '../memorisation/record';
 
 const MONTHS_PER_YEAR = 12;
 const WEEKS_PER_YEAR = 52;
-const DAYS_PER_WEEK = 7;
 
 export interface DayCount {
   date: IsoDate;
@@ -30,10 +36,6 @@ export interface YearStatistics {
   months: MonthCount[];
   /** The largest first. */
   dhikrTotals: DhikrTotal[];
-}
-
-export function getYear(date: IsoDate): number {
-  return Number(date.slice(0, 4));
 }
 
 function getLongestStreak(days: readonly DayCount[]): number {
@@ -94,11 +96,5 @@ export function listStatisticsYears(
 
 /** The rows of a month's calendar, Monday first. Cells outside the month are undefined. */
 export function listMonthWeeks({ firstDate, days }: MonthCount): (DayCount | undefined)[][] {
-  const offset = countDaysBetween(getWeekStart(firstDate), firstDate);
-  return Array.from({ length: Math.ceil((offset + days.length) / DAYS_PER_WEEK) }, (_week, weekIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_day, dayIndex) => days[weekIndex * DAYS_PER_WEEK + dayIndex - offset],
-    ),
-  );
+  return splitIntoWeeks(days, firstDate);
 }

@@ -1,7 +1,6 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toLocalDate } from '../../domain/dates';
+import { toLocalDate, toLocalTime } from '../../domain/dates';
 import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { formatRelativeDay } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
@@ -43,7 +42,7 @@ export function SyncCard({ email }: { email: string }) {
   function formatTimestamp(timestamp: number): string {
     return joinDetails(
       formatRelativeDay(toLocalDate(timestamp), today, language),
-      formatPrayerTime(lightFormat(timestamp, 'HH:mm'), language),
+      formatPrayerTime(toLocalTime(timestamp), language),
     );
   }
 

@@ -1,9 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDhikr } from '../../content/dhikr';
 import type { HistoryDay, HistoryEntry } from '../../domain/counter/historyDays';
-import { addDays, type IsoDate } from '../../domain/dates';
+import { addDays, type IsoDate, isSameYear, toLocalTime } from '../../domain/dates';
 import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { deleteRun } from '../../state/counter/history';
@@ -17,10 +16,6 @@ import { MIN_TOUCH_SIZE } from '../../ui/theme/tokens';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useUndoToast } from '../shared/useUndoToast';
 import { CountBadge } from './CountBadge';
-
-function isSameYear(a: IsoDate, b: IsoDate): boolean {
-  return a.slice(0, 4) === b.slice(0, 4);
-}
 
 export function DayHeader({ day: { date, count }, today }: { day: HistoryDay; today: IsoDate }) {
   const { t } = useTranslation('dhikr');
@@ -50,7 +45,7 @@ export function EntryRow({ entry }: { entry: HistoryEntry }) {
       title={title}
       subtitle={joinDetails(
         !isFinished && t('history.unfinished'),
-        completedAt !== null && formatPrayerTime(lightFormat(completedAt, 'HH:mm'), language),
+        completedAt !== null && formatPrayerTime(toLocalTime(completedAt), language),
         firstDate !== lastDate &&
           t('history.startDate', {
             date: formatDate(firstDate, { withYear: !isSameYear(firstDate, lastDate) }),

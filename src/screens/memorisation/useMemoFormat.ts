@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatRangeTitle, getMemoTitle, type MemoText } from '../../content/memorisation/texts';
-import { countDaysBetween, type IsoDate } from '../../domain/dates';
+import { countDaysBetween, type IsoDate, isSameYear } from '../../domain/dates';
 import type { MemoRecord } from '../../domain/memorisation/record';
 import type { VerseRange } from '../../domain/quran/types';
 import { useFormat } from '../../i18n/useFormat';
@@ -19,7 +19,7 @@ export function useMemoFormat() {
     if (dayCount < 0) return t('overdue', { count: -dayCount });
     if (dayCount === 0) return t('today');
     if (dayCount === 1) return t('tomorrow');
-    return formatDate(dueDate, { withYear: dueDate.slice(0, 4) !== today.slice(0, 4) });
+    return formatDate(dueDate, { withYear: !isSameYear(dueDate, today) });
   }
 
   function formatVerse(surah: number, ayah: number): string {

@@ -2,7 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addDays, getMonthStart, getWeekday, type IsoDate, listMonthDates } from '../../domain/dates';
+import {
+  addDays,
+  getDayOfMonth,
+  getMonthStart,
+  getWeekday,
+  type IsoDate,
+  listMonthDates,
+} from '../../domain/dates';
 import { listReligiousDaysBetween } from '../../domain/hijri/religiousDays';
 import { toZonedDate } from '../../domain/prayer/timeZone';
 import { type PrayerDay, TIME_NAMES } from '../../domain/prayer/types';
@@ -118,7 +125,7 @@ function MonthTable({ region, days, today, marksComputedRows }: MonthTableProps)
           <TimesTableRow
             columns={columns}
             day={day}
-            title={formatDigits(Number(day.date.slice(8)))}
+            title={formatDigits(getDayOfMonth(day.date))}
             subtitle={formatWeekday(getWeekday(day.date), 'short')}
             note={joinDetails(
               ...listReligiousDaysBetween(day.date, day.date).map(({ id }) => t(`religiousDays.${id}`)),

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getDayOfMonth } from '../../../domain/dates';
 import { type DayCount, listMonthWeeks, type MonthCount } from '../../../domain/statistics/year';
 import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme/context';
+import { WeekdayLabels } from '../../../ui/WeekdayLabels';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 // Longer counts would not fit a cell at the normal size.
 const MAX_NORMAL_COUNT_LENGTH = 5;
 
 export function MonthDialog({ month, onClose }: { month: MonthCount; onClose(): void }) {
   const { t } = useTranslation(['subscription', 'common']);
-  const { formatMonth, formatWeekday } = useFormat();
+  const { formatMonth } = useFormat();
   return (
     <Dialog
       title={formatMonth(month.firstDate, { withYear: true })}
@@ -25,19 +26,7 @@ export function MonthDialog({ month, onClose }: { month: MonthCount; onClose(): 
       </Text>
       <View style={styles.grid}>
         <View aria-hidden style={styles.week}>
-          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-            <Text
-              key={weekday}
-              variant="caption"
-              size={10.5}
-              maxScale={1}
-              tone="soft"
-              centered
-              style={styles.cell}
-            >
-              {formatWeekday(weekday, 'short')}
-            </Text>
-          ))}
+          <WeekdayLabels variant="caption" size={10.5} maxScale={1} tone="soft" />
         </View>
         {listMonthWeeks(month).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
@@ -63,7 +52,7 @@ function DayCell({ date, count }: DayCount) {
       style={[styles.cell, styles.day, count > 0 && { backgroundColor: tint }]}
     >
       <Text variant="label" maxScale={1.15} centered>
-        {formatNumber(Number(date.slice(8)))}
+        {formatNumber(getDayOfMonth(date))}
       </Text>
       {count > 0 && (
         <Text

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getYear, listStatisticsYears } from '../../../domain/statistics/year';
+import { getYear } from '../../../domain/dates';
+import { listStatisticsYears } from '../../../domain/statistics/year';
 import { useFormat } from '../../../i18n/useFormat';
 import { selectAllTallies } from '../../../state/counter/tallySelectors';
 import { useAppSelector } from '../../../state/hooks';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { IsoDate } from '../../../domain/dates';
+import { getDayOfMonth, type IsoDate } from '../../../domain/dates';
 import { toHijri } from '../../../domain/hijri/calendar';
 import type { ReligiousDay } from '../../../domain/hijri/religiousDays';
 import { formatHijriDate } from '../../../i18n/prayerFormat';
@@ -56,7 +56,7 @@ export function DayCell({ date, isToday, religiousDays }: DayCellProps) {
         <View style={styles.hijriDay}>{hijriDay}</View>
       )}
       <Text variant="caption" size={11} maxScale={1.2} tone={isToday ? 'onAction' : 'soft'}>
-        {formatDigits(Number(date.slice(8)))}
+        {formatDigits(getDayOfMonth(date))}
       </Text>
     </View>
   );

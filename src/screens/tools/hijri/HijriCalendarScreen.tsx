@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { getYear } from '../../../domain/dates';
 import { type HijriMonth, isMonthEstimated, toHijri, toMonthIndex } from '../../../domain/hijri/calendar';
 import type { ReligiousDay } from '../../../domain/hijri/religiousDays';
 import { useFormat } from '../../../i18n/useFormat';
@@ -27,7 +28,7 @@ export function HijriCalendarScreen() {
 
   const currentMonth = toHijri(regionDay.today);
   const month = selectedMonth ?? currentMonth;
-  const civilYear = Number(regionDay.today.slice(0, 4)) + yearOffset;
+  const civilYear = getYear(regionDay.today) + yearOffset;
   const isShowingToday = toMonthIndex(month) === toMonthIndex(currentMonth) && yearOffset === 0;
   const isYearEstimated = ['01-01', '12-31'].some((day) => isMonthEstimated(toHijri(`${civilYear}-${day}`)));
   const estimateNotice = <Banner icon="calculator-variant-outline" message={t('calendar.estimated')} />;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays, type IsoDate } from '../../../domain/dates';
 import { addHijriMonths, type HijriMonth, toCivilDate } from '../../../domain/hijri/calendar';
-import { listMonthWeeks } from '../../../domain/hijri/monthGrid';
+import { listHijriMonthWeeks } from '../../../domain/hijri/monthGrid';
 import { listReligiousDaysBetween } from '../../../domain/hijri/religiousDays';
 import { formatHijriMonth } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
@@ -11,10 +11,9 @@ import { DividedList } from '../../../ui/Divider';
 import { Star } from '../../../ui/Star';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/context';
+import { WeekdayLabels } from '../../../ui/WeekdayLabels';
 import { DayCell } from './DayCell';
 import { PeriodHeader } from './PeriodHeader';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 interface MonthCardProps {
   month: HijriMonth;
@@ -24,7 +23,7 @@ interface MonthCardProps {
 
 export function MonthCard({ month, today, onChangeMonth }: MonthCardProps) {
   const { t } = useTranslation(['tools', 'prayer']);
-  const { language, formatDate, formatWeekday, joinDetails } = useFormat();
+  const { language, formatDate, joinDetails } = useFormat();
   const { palette } = useTheme();
   const firstDate = toCivilDate({ ...month, day: 1 });
   const lastDate = addDays(toCivilDate({ ...addHijriMonths(month, 1), day: 1 }), -1);
@@ -41,24 +40,12 @@ export function MonthCard({ month, today, onChangeMonth }: MonthCardProps) {
       />
       <DividedList>
         <View aria-hidden style={styles.week}>
-          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-            <Text
-              key={weekday}
-              variant="label"
-              size={11.5}
-              maxScale={1.1}
-              tone="action"
-              centered
-              style={styles.column}
-            >
-              {formatWeekday(weekday, 'short')}
-            </Text>
-          ))}
+          <WeekdayLabels variant="label" size={11.5} maxScale={1.1} tone="action" />
         </View>
-        {listMonthWeeks(month).map((week, weekIndex) => (
+        {listHijriMonthWeeks(month).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
             {week.map((date, dayIndex) =>
-              date === null ? (
+              date === undefined ? (
                 <View key={dayIndex} style={styles.column} />
               ) : (
                 <DayCell
