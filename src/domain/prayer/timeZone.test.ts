@@ -20,13 +20,13 @@ it.each([
   expect(isTimeZoneSupported(tz)).toBe(expected);
 });
 
-describe('on a runtime that rejects Asia/Kolkata', () => {
+describe('on a runtime that rejects the current name of a zone', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it('uses the former name of the zone', () => {
+  it.each(['Asia/Kolkata', 'Asia/Yangon'])('uses the former name of %s', (tz) => {
     jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
       throw new RangeError('Incorrect timeZone information provided');
     });
-    expect(isTimeZoneSupported('Asia/Kolkata')).toBe(true);
+    expect(isTimeZoneSupported(tz)).toBe(true);
   });
 });

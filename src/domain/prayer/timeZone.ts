@@ -1,24 +1,17 @@
 import { tzOffset } from '@date-fns/tz';
 
 import { addDays, MS_PER_DAY, MS_PER_MINUTE, toUtcDate, type IsoDate } from '../dates';
+import { toPortableTimeZone } from './portableTimeZone';
 import { MINUTES_PER_DAY, MINUTES_PER_DEGREE } from './sun';
 import type { Region } from './types';
 
 const MAX_CACHED_OFFSETS = 2000;
 const midnightOffsetCache = new Map<string, number>();
 
-/** Hermes accepts only names that the system lists, and iOS lists some zones under a former name. */
-const FORMER_ZONE_NAMES: Record<string, string> = {
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Europe/Kyiv': 'Europe/Kiev',
-};
-
-/** NaN if the runtime rejects `tz`. */
+/** NaN if the runtime rejects both `tz` and its portable name. */
 function queryOffset(timestamp: number, tz: string): number {
   const offset = tzOffset(tz, new Date(timestamp));
-  const formerName = FORMER_ZONE_NAMES[tz];
-  return Number.isNaN(offset) && formerName ? tzOffset(formerName, new Date(timestamp)) : offset;
+  return Number.isNaN(offset) ? tzOffset(toPortableTimeZone(tz), new Date(timestamp)) : offset;
 }
 
 /** Hermes rejects some IANA names. Check a zone before storing it: the other functions here throw. */

@@ -1,6 +1,6 @@
+import { toPortableTimeZone } from '../prayer/portableTimeZone';
 import type { Coordinates } from '../prayer/types';
 import { findNearestPoint, getDistanceKm } from './distance';
-import { toPortableTimeZone } from './portableTimeZone';
 import type { BorderTable, NamedRegion } from './types';
 
 /** A position farther than this from every district centre is outside Turkey. */

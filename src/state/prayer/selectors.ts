@@ -1,12 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addDays, type IsoDate, listDates } from '../../domain/dates';
 import { getTimes } from '../../domain/prayer/getTimes';
+import { toPortableTimeZone } from '../../domain/prayer/portableTimeZone';
 import { findStoredDay, type StoredCalendar } from '../../domain/prayer/storedCalendar';
 import { getPrayerPeriod, type PrayerPeriod } from '../../domain/prayer/timeline';
 import { isTimeZoneSupported, toZonedDate } from '../../domain/prayer/timeZone';
 import type { PrayerDay } from '../../domain/prayer/types';
 import { getOfficialCalendarId } from '../../domain/regions/officialCalendar';
-import { toPortableTimeZone } from '../../domain/regions/portableTimeZone';
 import { REGION_RECORD_ID } from '../../domain/regions/regionRecord';
 import type { NamedRegion } from '../../domain/regions/types';
 import type { RootState } from '../types';
