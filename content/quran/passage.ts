@@ -4,7 +4,7 @@ import type {
   VerseMeaning,
   VerseRange,
 } from '../../src/domain/quran/types';
-import { formatVerseKey } from '../../src/domain/quran/verseKey';
+import { formatVerseKey, isInRange } from '../../src/domain/quran/verseKey';
 import { generateReading } from '../../src/domain/reading';
 import type { BuildContext } from '../context';
 import { getElmaliliMeaning, getRowwadMeaning } from './meanings';
@@ -23,9 +23,7 @@ interface Passage {
 const WORD = /\S*\p{Lo}\S*/gu;
 
 function findVerses(range: VerseRange): TanzilVerse[] {
-  const verses = loadTanzilVerses().filter(
-    ({ surah, ayah }) => surah === range.surah && ayah >= range.fromAyah && ayah <= range.toAyah,
-  );
+  const verses = loadTanzilVerses().filter((verse) => isInRange(verse, range));
   if (verses.length === 0 || verses.length !== range.toAyah - range.fromAyah + 1) {
     throw new RangeError(`Verse range ${JSON.stringify(range)} is out of bounds.`);
   }

@@ -1,3 +1,5 @@
+import { SHADDA, SUKUN } from '../../src/domain/reading/signs';
+
 interface Letter {
   base: string;
   vowel: string;
@@ -11,8 +13,6 @@ interface Word {
   letters: Letter[];
 }
 
-const SHADDA = '\u0651';
-const SUKUN = '\u0652';
 const WORD = /[\u0621-\u064A][\u0621-\u0652]*/g;
 const LETTER_WITH_MARKS = /[\u0621-\u064A][\u064B-\u0652]*/g;
 

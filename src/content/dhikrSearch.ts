@@ -3,7 +3,7 @@ import { createNameKeys, findSurahsByName } from '../domain/quran/search/names';
 import { type Dhikr, getDhikr } from './dhikr';
 import { listCommonDhikrs, listDuas, searchDuas } from './duas';
 import { listNames } from './names';
-import { listSurahs } from './quran';
+import { listSurahNameKeys, listSurahs } from './quran';
 
 export const DHIKR_GROUPS = ['common', 'duas', 'surahs', 'names'] as const;
 export type DhikrGroup = (typeof DHIKR_GROUPS)[number];
@@ -27,9 +27,8 @@ export function listGroupDhikrs(group: DhikrGroup): Dhikr[] {
 
 /** Surahs and names match by name alone, so they come before the duas, which also match by their text. */
 export function searchDhikrs(query: string): Dhikr[] {
-  const surahNameKeys: string[][] = require('../../assets/content/quran-search/surah-names.json');
   return [
-    ...findSurahsByName(createNameKeys(query), listSurahs(), surahNameKeys).map(getSurahDhikr),
+    ...findSurahsByName(createNameKeys(query), listSurahs(), listSurahNameKeys()).map(getSurahDhikr),
     ...findNamesByText(listNames(), query).map(getNameDhikr),
     ...searchDuas(query).map(getDuaDhikr),
   ];

@@ -22,6 +22,11 @@ export function listSurahs(): Surah[] {
   return require('../../assets/content/quran-metadata/surahs.json');
 }
 
+/** The search keys of each surah's names, in the order of `listSurahs`. */
+export function listSurahNameKeys(): string[][] {
+  return require('../../assets/content/quran-search/surah-names.json');
+}
+
 export function getSurah(surah: number): Surah {
   return getByNumber(listSurahs(), surah, 'surah');
 }

@@ -6,7 +6,7 @@ import { formatVerseKey } from '../../domain/quran/verseKey';
 import { toAsciiDigits } from '../../domain/text/digits';
 import { foldText } from '../../domain/text/normalize';
 import { listDuas, searchDuas } from '../duas';
-import { listJuz, listSurahs } from '../quran';
+import { listJuz, listSurahNameKeys, listSurahs } from '../quran';
 import { findMemoText, type MemoText } from './texts';
 
 export const LIBRARY_SOURCES = ['surah', 'juz', 'ashir', 'dua'] as const;
@@ -66,11 +66,7 @@ function listSourceChoices(source: LibrarySource): MemoChoice[] {
 }
 
 function resolveQuery(query: string) {
-  return resolveReference(
-    query,
-    listSurahs(),
-    require('../../../assets/content/quran-search/surah-names.json'),
-  );
+  return resolveReference(query, listSurahs(), listSurahNameKeys());
 }
 
 function searchJuz(query: string): MemoChoice[] {

@@ -1,4 +1,4 @@
-import { listDates, MS_PER_DAY, toUtcDate, type IsoDate } from '../dates';
+import { addDays, type IsoDate, listDates, MS_PER_DAY, toUtcDate } from '../dates';
 import { findMonthIndex, getStartEpochDay, isStartInTable } from './monthStarts';
 
 export const RAMADAN = 9;
@@ -52,4 +52,9 @@ export function listHijriMonthDates(month: HijriMonth): IsoDate[] {
 export function getCurrentOrNextRamadan(date: IsoDate): HijriMonth {
   const { year, month } = toHijri(date);
   return { year: month > RAMADAN ? year + 1 : year, month: RAMADAN };
+}
+
+/** A Hijri day starts at maghrib, so the night after `date` belongs to the next day's Hijri date. */
+export function isRamadanNight(date: IsoDate): boolean {
+  return toHijri(addDays(date, 1)).month === RAMADAN;
 }

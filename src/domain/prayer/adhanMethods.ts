@@ -8,8 +8,8 @@ import {
 } from 'adhan';
 import { parseISO } from 'date-fns/parseISO';
 
-import { addDays, MS_PER_DAY, MS_PER_MINUTE, type IsoDate } from '../dates';
-import { RAMADAN, toHijri } from '../hijri/calendar';
+import { MS_PER_DAY, MS_PER_MINUTE, type IsoDate } from '../dates';
+import { isRamadanNight } from '../hijri/calendar';
 import { mapTimes } from './mapTimes';
 import type { AsrRule, DayTimestamps, MethodId, Region } from './types';
 
@@ -43,8 +43,7 @@ function createParameters(
   parameters.madhab = asr === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   // The library's default rule makes isha and imsak coincide on short nights.
   parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
-  // Isha falls after maghrib, so it belongs to the next day's Hijri date.
-  if (method === 'ummAlQura' && toHijri(addDays(date, 1)).month === RAMADAN) {
+  if (method === 'ummAlQura' && isRamadanNight(date)) {
     parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_MINUTES;
   }
   return parameters;

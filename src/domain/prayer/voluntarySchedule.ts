@@ -1,5 +1,5 @@
 import { addDays, type IsoDate } from '../dates';
-import { RAMADAN, toHijri } from '../hijri/calendar';
+import { isRamadanNight } from '../hijri/calendar';
 import { toZonedDate } from './timeZone';
 import type { PrayerDay } from './types';
 import type { VoluntaryPrayer } from './voluntaryPrayer';
@@ -17,8 +17,7 @@ export function getTodayWindow(
   now: number,
 ): TimeWindow | null {
   function getWindow(date: IsoDate): TimeWindow | null {
-    const isRamadanNight = toHijri(addDays(date, 1)).month === RAMADAN;
-    if (key === 'anyPermitted' || (isRamadanOnly && !isRamadanNight)) return null;
+    if (key === 'anyPermitted' || (isRamadanOnly && !isRamadanNight(date))) return null;
     return getVoluntaryWindow(days, tz, date, key);
   }
   const today = toZonedDate(now, tz);
