@@ -5,6 +5,7 @@ import '@formatjs/intl-pluralrules/locale-data/tr.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { start } from './src/app/start';
+import { cacheStorage } from './src/services/native/cacheStorage';
 import { feedback } from './src/services/native/feedback';
 import { location } from './src/services/native/location';
 import { notificationServices } from './src/services/native/notifications';
@@ -19,6 +20,7 @@ start({
   ...notificationServices,
   storage: AsyncStorage,
   secureStorage,
+  cacheStorage,
   clock,
   lifecycle,
   device,

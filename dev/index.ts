@@ -6,8 +6,8 @@ import { billing } from './standIns/billing';
 import { feedback } from './standIns/feedback';
 import { location } from './standIns/location';
 import { notificationServices } from './standIns/notifications';
-import { secureStorage } from './standIns/secureStorage';
 import { sharing } from './standIns/sharing';
+import { cacheStorage, secureStorage } from './standIns/storage';
 import { clock, device, lifecycle } from './standIns/system';
 import { volumeKeys } from './standIns/volumeKeys';
 import { widgets } from './standIns/widgets';
@@ -19,6 +19,7 @@ start({
   ...notificationServices,
   storage: AsyncStorage,
   secureStorage,
+  cacheStorage,
   clock,
   lifecycle,
   device,

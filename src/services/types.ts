@@ -15,8 +15,11 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Encrypted, and excluded from device backups. */
+/** Encrypted, and never restored onto another device. */
 export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
+
+/** In no backup, and removed with the app. The system may also clear it at any time. */
+export type CacheStorage = Pick<KeyValueStorage, 'getItem' | 'setItem'>;
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -59,6 +62,7 @@ export interface VolumeKeys {
 export interface Services extends NotificationServices {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
+  cacheStorage: CacheStorage;
   clock: Clock;
   lifecycle: Lifecycle;
   device: Device;

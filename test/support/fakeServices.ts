@@ -40,6 +40,7 @@ export function createFakeServices(overrides = {}, seedData = {}) {
     clock,
     storage: createMemoryStorage(toStorageEntries(seedData)),
     secureStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
     lifecycle: createFakeLifecycle(),
     device: { getLanguageCode: () => 'tr', getRandomBytes: randomBytes },
     ...overrides,

@@ -148,8 +148,8 @@ describe('the device id', () => {
   });
 
   test.each([
-    ['a restored backup', 'secureStorage'],
-    ['a reinstall that keeps the keychain', 'storage'],
+    ['a restored backup that keeps the keychain', 'cacheStorage'],
+    ['the loss of all saved data', 'storage'],
   ])('is new after %s', async (_description, emptiedService) => {
     const services = createServicesAt12();
     const deviceId = getDeviceId(await loadStore(services));
