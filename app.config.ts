@@ -2,28 +2,43 @@ import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { blockedPermissions, withAndroidStorage } from './android.config';
 import { version } from './package.json';
 import { widgetPlugins } from './widgets.config';
 
 const APP_ID = 'app.vird.mobile';
 const ACCENT_COLOR = '#007C7E';
 const ADHAN_SOUND_PATH = './assets/content/adhan/adhan_short.wav';
-const ASYNC_STORAGE_LIMIT_MB = 200;
 
-const LOCATION_USAGE = {
-  tr: 'Konumunuz yalnızca namaz vakitlerini ve kıbleyi bulmak için kullanılır ve telefonunuzdan çıkmaz.',
-  ar: 'يُستخدم موقعك لتحديد مواقيت الصلاة واتجاه القبلة فقط، ولا يغادر هاتفك.',
+// The share sheet's "Save Image" action terminates an app that has no photo library description.
+const IOS_STRINGS = {
+  tr: {
+    CFBundleDisplayName: 'Vird',
+    NSLocationWhenInUseUsageDescription:
+      'Konumunuz yalnızca namaz vakitlerini ve kıbleyi bulmak için kullanılır ve telefonunuzdan çıkmaz.',
+    NSPhotoLibraryAddUsageDescription:
+      'Bu izin yalnızca seçtiğiniz görseli fotoğraflarınıza kaydetmek için kullanılır.',
+  },
+  ar: {
+    CFBundleDisplayName: 'وِرد',
+    NSLocationWhenInUseUsageDescription:
+      'يُستخدم موقعك لتحديد مواقيت الصلاة واتجاه القبلة فقط، ولا يغادر هاتفك.',
+    NSPhotoLibraryAddUsageDescription: 'يُستخدم هذا الإذن فقط لحفظ الصورة التي تختارها في صورك.',
+  },
 };
 
+/**
+ * There is no default: Xcode and Gradle embed this config in a step that does not set NODE_ENV,
+ * so a default would reach a release build unnoticed.
+ */
 function getApiUrl(): string {
   const apiUrl: string | undefined = process.env.VIRD_API_URL;
-  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
-    throw new Error(
-      `A release build requires VIRD_API_URL to be the server's https:// address, got "${apiUrl ?? ''}"`,
-    );
+  if (!apiUrl)
+    throw new Error("Set VIRD_API_URL to the server's address, in the environment or in .env.local");
+  if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+    throw new Error(`A release build requires an https:// address in VIRD_API_URL, got "${apiUrl}"`);
   }
-  return apiUrl ?? 'http://localhost:8787';
+  return apiUrl;
 }
 
 /** Xcode and Gradle bundle a store build through `expo export:embed`. It must not ship fallback content. */
@@ -33,21 +48,10 @@ function requireReleaseContent(): void {
   }
 }
 
-/** Android limits AsyncStorage to 6 MB by default, which years of history exceed. */
-const withStorageLimit: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradleConfig) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradleConfig.modResults,
-      'AsyncStorage_db_size_in_MB',
-      String(ASYNC_STORAGE_LIMIT_MB),
-    );
-    return gradleConfig;
-  });
-
 export default function createConfig(): ExpoConfig {
   const apiUrl = getApiUrl();
   requireReleaseContent();
-  return withStorageLimit({
+  return withAndroidStorage({
     name: 'Vird',
     slug: 'vird',
     scheme: 'vird',
@@ -60,21 +64,19 @@ export default function createConfig(): ExpoConfig {
     primaryColor: ACCENT_COLOR,
     extra: { apiUrl },
     locales: {
-      tr: {
-        ios: { CFBundleDisplayName: 'Vird', NSLocationWhenInUseUsageDescription: LOCATION_USAGE.tr },
-        android: { app_name: 'Vird' },
-      },
-      ar: {
-        ios: { CFBundleDisplayName: 'وِرد', NSLocationWhenInUseUsageDescription: LOCATION_USAGE.ar },
-        android: { app_name: 'وِرد' },
-      },
+      tr: { ios: IOS_STRINGS.tr, android: { app_name: 'Vird' } },
+      ar: { ios: IOS_STRINGS.ar, android: { app_name: 'وِرد' } },
     },
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-      infoPlist: { CFBundleDevelopmentRegion: 'tr' },
+      infoPlist: {
+        ...IOS_STRINGS.tr,
+        CFBundleDevelopmentRegion: 'tr',
+        RCTAsyncStorageExcludeFromBackup: false,
+      },
     },
     android: {
       package: APP_ID,
@@ -84,14 +86,7 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: ACCENT_COLOR,
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      // The project template and libraries declare these; the app uses none of them.
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.USE_BIOMETRIC',
-        'android.permission.USE_FINGERPRINT',
-      ],
+      blockedPermissions,
     },
     plugins: [
       ...widgetPlugins,
@@ -106,7 +101,7 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: LOCATION_USAGE.tr,
+          locationWhenInUsePermission: IOS_STRINGS.tr.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
@@ -120,7 +115,7 @@ export default function createConfig(): ExpoConfig {
           sounds: existsSync(path.join(__dirname, ADHAN_SOUND_PATH)) ? [ADHAN_SOUND_PATH] : [],
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         {

@@ -5,6 +5,8 @@ import path from 'node:path';
 import { ROOT_DIRECTORY, spawnExpo } from './processes';
 
 const EXPORT_DIRECTORY = 'dist/phone';
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/Vird/Info.plist';
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
@@ -14,7 +16,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE',
 ];
 // expo-dev-client adds the local network key, and removes it again from a release build.
-const EXPECTED_IOS_USAGE_KEYS = ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+];
 
 async function runExpo(args: string[]): Promise<void> {
   const environment = { VIRD_API_URL: 'https://api.vird.example', CI: '1' };
@@ -45,6 +51,21 @@ function assertNoDevelopmentSources(platform: string): void {
   );
 }
 
+/** The libraries' defaults leave AsyncStorage out of backups on both platforms. */
+function assertStorageIsBackedUp(): void {
+  for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
+    const [resourceName] = listMatches(MANIFEST_PATH, new RegExp(`${attribute}="@xml/(\\w+)"`, 'g'));
+    const includedPaths = listMatches(
+      `android/app/src/main/res/xml/${resourceName}.xml`,
+      /<include [^>]*path="(.+?)"/g,
+    );
+    assert.deepEqual(new Set(includedPaths), new Set(['RKStorage']));
+  }
+  assert.deepEqual(listMatches(INFO_PLIST_PATH, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<(\w+)/g), [
+    'false',
+  ]);
+}
+
 async function checkPhoneBuilds(): Promise<void> {
   // The Hermes compiler has no binary for Linux on Arm.
   const bytecodeArgs = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -57,16 +78,11 @@ async function checkPhoneBuilds(): Promise<void> {
     writeFileSync('package.json', packageJson),
   );
   assert.deepEqual(
-    listMatches(
-      'android/app/src/main/AndroidManifest.xml',
-      /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g,
-    ),
+    listMatches(MANIFEST_PATH, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g),
     EXPECTED_ANDROID_PERMISSIONS,
   );
-  assert.deepEqual(
-    listMatches('ios/Vird/Info.plist', /<key>(\w+UsageDescription)</g),
-    EXPECTED_IOS_USAGE_KEYS,
-  );
+  assert.deepEqual(listMatches(INFO_PLIST_PATH, /<key>(\w+UsageDescription)</g), EXPECTED_IOS_USAGE_KEYS);
+  assertStorageIsBackedUp();
   console.log('The Android and iOS bundles and native projects are as expected.');
 }
 
