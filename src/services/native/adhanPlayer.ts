@@ -1,9 +1,7 @@
-import type * as ExpoAudio from 'expo-audio';
 import type { AlertSettingsModule } from '../../../modules/alert-settings';
 import type { AdhanPlayer } from '../notifications';
 import type { Unsubscribe } from '../types';
-
-type AudioLibrary = Pick<typeof ExpoAudio, 'createAudioPlayer' | 'setAudioModeAsync'>;
+import { type AudioLibrary, MIXING_AUDIO_MODE, PLAYER_OPTIONS } from './audio';
 
 /** `alertSettings` is null on iOS. */
 export function createAdhanPlayer(
@@ -14,8 +12,7 @@ export function createAdhanPlayer(
 
   function play(asset: number, onEnd: () => void): Unsubscribe {
     stopCurrentPlayback?.();
-    // iOS reports the volume keys to the counter only while the audio session stays active.
-    const player = audio.createAudioPlayer(asset, { keepAudioSessionActive: true });
+    const player = audio.createAudioPlayer(asset, PLAYER_OPTIONS);
     let hasStarted = false;
     let hasEnded = false;
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
@@ -33,7 +30,7 @@ export function createAdhanPlayer(
       player.remove();
       player.release();
       // The audio mode is global, and the counter's click must not pause other apps' audio.
-      audio.setAudioModeAsync({ interruptionMode: 'mixWithOthers' }).catch(console.warn);
+      audio.setAudioModeAsync(MIXING_AUDIO_MODE).catch(console.warn);
       onEnd();
     }
 
