@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './ButtonRow';
 import { DirectionView } from './direction';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
 import { SurfaceContext, useTheme } from './theme/context';
 import { RADIUS } from './theme/tokens';
@@ -24,21 +25,12 @@ interface DialogProps {
   onAnyTouch?(): void;
 }
 
-/** Open while mounted. iOS presents one modal at a time, so close a dialog before opening another. */
+/** Open while mounted. */
 export function Dialog(props: DialogProps) {
-  // Fixed at mount: a Modal whose animation type changes while it opens never finishes opening.
-  const [animationType] = useState<'none' | 'fade'>(useTheme().isMotionReduced ? 'none' : 'fade');
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      animationType={animationType}
-      onRequestClose={props.onClose}
-    >
+    <ScreenModal label={props.title} onClose={props.onClose}>
       <DialogBody {...props} />
-    </Modal>
+    </ScreenModal>
   );
 }
 

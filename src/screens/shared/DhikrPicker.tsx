@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Dhikr } from '../../content/dhikr';
 import { Button } from '../../ui/Button';
 import { DirectionView } from '../../ui/direction';
+import { ScreenModal } from '../../ui/ScreenModal';
 import { ScreenFrame, Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/context';
 import { MAX_COLUMN_WIDTH } from '../../ui/theme/tokens';
 import { DhikrSearchList } from './DhikrSearchList';
 
@@ -16,20 +16,12 @@ interface DhikrPickerProps {
   onClose(): void;
 }
 
-/** A full-screen choice of any countable text. Open while mounted; close any Dialog first. */
+/** A full-screen choice of any countable text. Open while mounted. */
 export function DhikrPicker({ onSelect, onClose }: DhikrPickerProps) {
   const { t } = useTranslation(['dhikr', 'common']);
-  const { isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('picker.title')}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <ScreenModal label={t('picker.title')} onClose={onClose}>
       <DirectionView style={styles.column}>
         <ScreenFrame>
           <View style={styles.bar}>
@@ -49,7 +41,7 @@ export function DhikrPicker({ onSelect, onClose }: DhikrPickerProps) {
           </Sheet>
         </ScreenFrame>
       </DirectionView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
