@@ -43,6 +43,8 @@ export function Text({
   return (
     <NativeText
       {...textProps}
+      // Unlike View, the native Text does not map `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       allowFontScaling={false}
       style={[
         getTextDirectionStyle(direction ?? theme.direction),
