@@ -5,7 +5,6 @@ const {
   withAndroidManifest,
   withDangerousMod,
   withGradleProperties,
-  withPlugins,
 } = require('expo/config-plugins');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} ConfigPlugin */
@@ -89,7 +88,6 @@ const withBackupAttributes = (config) =>
   });
 
 /** @type {ConfigPlugin} */
-const withAndroidStorage = (config) =>
-  withPlugins(config, [withStorageLimit, withBackupResources, withBackupAttributes]);
+const withAndroidStorage = (config) => withBackupAttributes(withBackupResources(withStorageLimit(config)));
 
 module.exports = { blockedPermissions, withAndroidStorage };
