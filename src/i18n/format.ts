@@ -40,6 +40,11 @@ function createFormatter(language: Language) {
     return language === 'ar' ? `${percent}٪` : `%${percent}`;
   }
 
+  /** `time` is HH:mm. Arabic drops the leading zero, which reads as a stray dot. */
+  function formatTime(time: string): string {
+    return formatDigits(language === 'ar' ? time.replace(/^0/, '') : time);
+  }
+
   /** `weekday` 0 is Sunday. */
   function formatWeekday(weekday: number, length: 'long' | 'short' = 'long'): string {
     return locale.weekdays[length][weekday] ?? '';
@@ -68,6 +73,7 @@ function createFormatter(language: Language) {
     formatDigits,
     formatNumber,
     formatPercent,
+    formatTime,
     formatWeekday,
     formatMonth,
     formatDate,

@@ -34,11 +34,6 @@ export function formatHijriDate(date: HijriDate, language: Language, { withYear 
   return `${FORMATTERS[language].formatDigits(date.day)} ${formatHijriMonth(date, language, { withYear })}`;
 }
 
-/** `time` is HH:mm. Arabic drops the leading zero, which reads as a stray dot. */
-export function formatPrayerTime(time: string, language: Language): string {
-  return FORMATTERS[language].formatDigits(language === 'ar' ? time.replace(/^0/, '') : time);
-}
-
 export function formatRegionName({ kind, name, parentName }: NamedRegion, language: Language): string {
   const key = kind === 'device' ? 'regionName.nearby' : 'regionName.listed';
   return i18n.getFixedT(language, 'prayer')(key, { name: name[language], parentName: parentName[language] });

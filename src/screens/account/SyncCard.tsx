@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toLocalDate, toLocalTime } from '../../domain/dates';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { formatRelativeDay } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { selectHasUploadableChanges } from '../../state/account/pendingChanges';
@@ -34,7 +33,7 @@ function selectDisplayStatus(state: RootState): keyof typeof STATUS_ICONS {
 export function SyncCard({ email }: { email: string }) {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
-  const { language, joinDetails } = useFormat();
+  const { language, formatTime, joinDetails } = useFormat();
   const today = useToday();
   const status = useAppSelector(selectDisplayStatus);
   const lastSyncedAt = useAppSelector((state) => state.account.lastSyncedAt);
@@ -42,7 +41,7 @@ export function SyncCard({ email }: { email: string }) {
   function formatTimestamp(timestamp: number): string {
     return joinDetails(
       formatRelativeDay(toLocalDate(timestamp), today, language),
-      formatPrayerTime(toLocalTime(timestamp), language),
+      formatTime(toLocalTime(timestamp)),
     );
   }
 

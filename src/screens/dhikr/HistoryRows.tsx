@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { getDhikr } from '../../content/dhikr';
 import type { HistoryDay, HistoryEntry } from '../../domain/counter/historyDays';
 import { addDays, type IsoDate, isSameYear, toLocalTime } from '../../domain/dates';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { deleteRun } from '../../state/counter/history';
 import { Button } from '../../ui/Button';
@@ -33,7 +32,7 @@ export function DayHeader({ day: { date, count }, today }: { day: HistoryDay; to
 
 export function EntryRow({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation('dhikr');
-  const { language, formatDate, joinDetails } = useFormat();
+  const { language, formatDate, formatTime, joinDetails } = useFormat();
   const dispatchWithUndo = useUndoToast();
   const { count, isFinished, completedAt, firstDate, lastDate } = entry;
   const title = getDhikr(entry.dhikrId, entry.label).title[language];
@@ -45,7 +44,7 @@ export function EntryRow({ entry }: { entry: HistoryEntry }) {
       title={title}
       subtitle={joinDetails(
         !isFinished && t('history.unfinished'),
-        completedAt !== null && formatPrayerTime(toLocalTime(completedAt), language),
+        completedAt !== null && formatTime(toLocalTime(completedAt)),
         firstDate !== lastDate &&
           t('history.startDate', {
             date: formatDate(firstDate, { withYear: !isSameYear(firstDate, lastDate) }),

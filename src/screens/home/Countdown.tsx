@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DayOverview } from '../../domain/prayer/countdown';
 import type { PrayerTime } from '../../domain/prayer/timeline';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { formatDuration } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
@@ -21,7 +20,7 @@ interface CountdownProps extends Pick<DayOverview, 'day' | 'fastingTime' | 'isKe
 /** Counts down to the next time. In Ramadan it counts to iftar or suhoor, with the next time below. */
 export function Countdown({ day, next, fastingTime, isKerahat, now }: CountdownProps) {
   const { t } = useTranslation('prayer');
-  const { language, joinDetails } = useFormat();
+  const { language, formatTime, joinDetails } = useFormat();
   const digitSize = Math.min(MAX_DIGIT_SIZE, useWindowDimensions().width * DIGIT_SIZE_RATIO);
   const formatTimeLeft = (timestamp: number) => formatDuration(timestamp - now, language);
 
@@ -29,7 +28,7 @@ export function Countdown({ day, next, fastingTime, isKerahat, now }: CountdownP
   const title = t(`home.until.${fastingTime?.kind ?? next.name}`);
   const details = [
     timestamp !== next.timestamp && `${t(`home.until.${next.name}`)} ${formatTimeLeft(next.timestamp)}`,
-    next.date > day.date && t('home.tomorrow', { time: formatPrayerTime(next.time, language) }),
+    next.date > day.date && t('home.tomorrow', { time: formatTime(next.time) }),
     isKerahat && t('home.kerahat'),
   ].filter(Boolean);
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { toHijri } from '../../domain/hijri/calendar';
 import type { PrayerDay } from '../../domain/prayer/types';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { IconTile, Row } from '../../ui/Row';
@@ -38,7 +37,7 @@ export function PrimaryCards() {
 
 function FastCard({ day }: { day: PrayerDay }) {
   const { t } = useTranslation('prayer');
-  const { language, joinDetails } = useFormat();
+  const { formatTime, joinDetails } = useFormat();
   const navigation = useNavigation();
   return (
     <ListCard>
@@ -46,8 +45,8 @@ function FastCard({ day }: { day: PrayerDay }) {
         leading={<IconTile name="weather-night" size={46} />}
         title={t('home.ramadan.title', { day: toHijri(day.date).day })}
         subtitle={joinDetails(
-          `${t('home.ramadan.suhoor')} ${formatPrayerTime(day.imsak, language)}`,
-          `${t('home.ramadan.iftar')} ${formatPrayerTime(day.maghrib, language)}`,
+          `${t('home.ramadan.suhoor')} ${formatTime(day.imsak)}`,
+          `${t('home.ramadan.iftar')} ${formatTime(day.maghrib)}`,
         )}
         onPress={() => navigation.navigate('Ramadan')}
       />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DailyAlertFields } from '../../domain/notifications/records';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { dailyAlerts } from '../../state/notifications/records';
@@ -24,7 +23,7 @@ export function DailyAlertRows() {
 
 function DailyAlertRow({ alert }: { alert: DailyAlertFields }) {
   const { t } = useTranslation('notifications');
-  const { language, joinDetails } = useFormat();
+  const { formatTime, joinDetails } = useFormat();
   const dispatch = useAppDispatch();
   const [isPickerOpen, setPickerOpen] = useState(false);
   const title = t(`daily.${alert.id}`);
@@ -33,7 +32,7 @@ function DailyAlertRow({ alert }: { alert: DailyAlertFields }) {
       <Row
         icon={alert.id === 'verse' ? 'book-open-page-variant' : 'format-quote-close'}
         title={title}
-        subtitle={joinDetails(formatPrayerTime(alert.time, language), t('editor.changeTime'))}
+        subtitle={joinDetails(formatTime(alert.time), t('editor.changeTime'))}
         onPress={() => setPickerOpen(true)}
         control={
           <Switch

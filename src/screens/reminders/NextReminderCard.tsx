@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reminder } from '../../domain/notifications/records';
 import { getNextOccurrence } from '../../domain/notifications/schedule';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { AccentCard } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -13,7 +12,7 @@ import { useScheduleClock } from './useScheduleClock';
 /** Renders nothing if no record is enabled. */
 export function NextReminderCard({ records }: { records: readonly Reminder[] }) {
   const { t } = useTranslation('notifications');
-  const { language, joinDetails } = useFormat();
+  const { formatTime, joinDetails } = useFormat();
   const { now, timeZone, formatDay, formatTimeLeft } = useScheduleClock();
   const [next] = useMemo(
     () =>
@@ -33,7 +32,7 @@ export function NextReminderCard({ records }: { records: readonly Reminder[] }) 
         <Text variant="figure" maxScale={1.1} numberOfLines={2}>
           {next.title}
         </Text>
-        <Text maxScale={1.3}>{`${formatDay(next.timestamp)} ${formatPrayerTime(next.time, language)}`}</Text>
+        <Text maxScale={1.3}>{`${formatDay(next.timestamp)} ${formatTime(next.time)}`}</Text>
       </View>
       <Medallion icon="bell-ring-outline" />
     </AccentCard>

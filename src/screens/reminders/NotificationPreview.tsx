@@ -4,7 +4,6 @@ import { listPrayerNotifications } from '../../domain/notifications/candidates';
 import type { PrayerAlertFields } from '../../domain/notifications/records';
 import { getTriggerTimestamp } from '../../domain/notifications/schedule';
 import { toZonedTime } from '../../domain/prayer/timeZone';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../state/hooks';
@@ -25,11 +24,11 @@ function selectPreview(state: RootState, now: number, timeZone: string, alert?: 
 /** The next notification of `alert`, or of any prayer. Renders nothing if there is none. */
 export function NotificationPreview({ alert }: { alert?: PrayerAlertFields }) {
   const { t } = useTranslation(['notifications', 'common']);
-  const { language, joinDetails } = useFormat();
+  const { formatTime, joinDetails } = useFormat();
   const { now, timeZone, formatDay } = useScheduleClock();
   const preview = useAppSelector((state) => selectPreview(state, now, timeZone, alert), shallowEqual);
   if (!preview) return null;
-  const time = formatPrayerTime(toZonedTime(preview.timestamp, timeZone), language);
+  const time = formatTime(toZonedTime(preview.timestamp, timeZone));
   return (
     <Card role="group" aria-label={t('adhan.preview')} style={styles.card}>
       <IconTile name="beads" />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AlertMode, PrayerAlertFields } from '../../domain/notifications/records';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { formatOffset } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
 import type { IconName } from '../../ui/Icon';
@@ -17,7 +16,7 @@ const MODE_ICONS: Record<AlertMode, IconName> = {
 /** `time` is today's HH:mm, if it is known. */
 export function PrayerAlertRow({ alert, time }: { alert: PrayerAlertFields; time: string | undefined }) {
   const { t } = useTranslation(['notifications', 'prayer']);
-  const { language, joinDetails } = useFormat();
+  const { language, formatTime, joinDetails } = useFormat();
   const [isDialogOpen, setDialogOpen] = useState(false);
   const { id, mode, offsetMinutes, beforeEndMinutes } = alert;
   const summaryLines = [
@@ -31,7 +30,7 @@ export function PrayerAlertRow({ alert, time }: { alert: PrayerAlertFields; time
       <Row
         testID={`prayer-alert-${id}`}
         icon={MODE_ICONS[mode]}
-        title={joinDetails(t(`prayer:prayers.${id}`), time && formatPrayerTime(time, language))}
+        title={joinDetails(t(`prayer:prayers.${id}`), time && formatTime(time))}
         subtitle={summaryLines.join('\n')}
         onPress={() => setDialogOpen(true)}
       />

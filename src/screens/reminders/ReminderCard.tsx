@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getDhikr } from '../../content/dhikr';
 import type { Reminder } from '../../domain/notifications/records';
 import { formatWeekdays } from '../../i18n/scheduleFormat';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppDispatch } from '../../state/hooks';
 import { reminders } from '../../state/notifications/records';
@@ -16,7 +15,7 @@ import { Touchable } from '../../ui/Touchable';
 
 export function ReminderCard({ reminder }: { reminder: Reminder }) {
   const { t } = useTranslation('notifications');
-  const { language, joinDetails } = useFormat();
+  const { language, formatTime, joinDetails } = useFormat();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { id, kind, title, time, days, enabled, item, steps } = reminder;
@@ -32,7 +31,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }) {
             tone={enabled ? 'action' : 'soft'}
             style={styles.time}
           >
-            {formatPrayerTime(time, language)}
+            {formatTime(time)}
           </Text>
           <View style={styles.titles}>
             <Text variant="heading" tone={enabled ? 'text' : 'soft'}>

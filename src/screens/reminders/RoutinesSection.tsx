@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import type { Reminder } from '../../domain/notifications/records';
 import { formatWeekdays } from '../../i18n/scheduleFormat';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../state/hooks';
 import { selectRoutineProgress } from '../../state/notifications/routineProgress';
@@ -54,7 +53,7 @@ export function RoutinesSection() {
 
 function RoutineRow({ routine, now }: { routine: Reminder; now: number }) {
   const { t } = useTranslation('notifications');
-  const { language, joinDetails } = useFormat();
+  const { language, formatTime, joinDetails } = useFormat();
   const navigation = useNavigation();
   const colors = useColors();
   const { stepIndex } = useAppSelector((state) => selectRoutineProgress(state, routine, now), shallowEqual);
@@ -62,7 +61,7 @@ function RoutineRow({ routine, now }: { routine: Reminder; now: number }) {
   const isDone = stepIndex === steps.length;
   const details = joinDetails(
     t('routine.stepCount', { count: steps.length }),
-    enabled && `${formatWeekdays(days, language)} ${formatPrayerTime(time, language)}`,
+    enabled && `${formatWeekdays(days, language)} ${formatTime(time)}`,
   );
   return (
     <Row

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReminderFields } from '../../domain/notifications/records';
 import { getNextOccurrence } from '../../domain/notifications/schedule';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { AccentCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -22,7 +21,7 @@ export function TimeField({
   onChange(time: string): void;
 }) {
   const { t } = useTranslation('notifications');
-  const { language, joinDetails } = useFormat();
+  const { formatTime, joinDetails } = useFormat();
   const { palette } = useTheme();
   const { now, timeZone, formatDay, formatTimeLeft } = useScheduleClock();
   const [isPickerOpen, setPickerOpen] = useState(false);
@@ -44,7 +43,7 @@ export function TimeField({
               {t('editor.changeTime')}
             </Text>
           </View>
-          <Text variant="display">{formatPrayerTime(reminder.time, language)}</Text>
+          <Text variant="display">{formatTime(reminder.time)}</Text>
           <Text testID="next-occurrence" size={13.5} tone="soft" maxScale={1.3} centered>
             {describeNextOccurrence()}
           </Text>

@@ -8,7 +8,6 @@ import {
   type TimeError,
   type TimeOfDay,
 } from '../../domain/notifications/timeOfDay';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
@@ -30,8 +29,8 @@ interface TimePickerDialogProps {
 /** The platform pickers follow the system's language and digits, not the app's. */
 export function TimePickerDialog({ initialTime, onSelect, onClose }: TimePickerDialogProps) {
   const { t } = useTranslation(['notifications', 'common']);
-  const { language } = useFormat();
-  const [text, setText] = useState(formatPrayerTime(initialTime, language));
+  const { formatTime } = useFormat();
+  const [text, setText] = useState(formatTime(initialTime));
   const [dialTime, setDialTime] = useState(splitTime(initialTime));
   const [unit, setUnit] = useState<keyof TimeOfDay>('hour');
   const [error, setError] = useState<TimeError | null>(null);
@@ -45,7 +44,7 @@ export function TimePickerDialog({ initialTime, onSelect, onClose }: TimePickerD
 
   function changeTime(changes: Partial<TimeOfDay>): void {
     Keyboard.dismiss();
-    changeText(formatPrayerTime(joinTime({ ...dialTime, ...changes }), language));
+    changeText(formatTime(joinTime({ ...dialTime, ...changes })));
   }
 
   function submitTime(): void {

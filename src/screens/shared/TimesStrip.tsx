@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type PrayerDay, TIME_NAMES, type TimeName } from '../../domain/prayer/types';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
 import { useColors, useTheme } from '../../ui/theme/context';
@@ -13,7 +12,7 @@ const MIN_SINGLE_ROW_WIDTH = 320;
 /** A day's six times: in one row, or in two when the text is large. */
 export function TimesStrip({ day, currentName }: { day: PrayerDay; currentName: TimeName }) {
   const { t } = useTranslation('prayer');
-  const { language } = useFormat();
+  const { formatTime } = useFormat();
   const { fontScale } = useTheme();
   const colors = useColors();
   const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
@@ -34,7 +33,7 @@ export function TimesStrip({ day, currentName }: { day: PrayerDay; currentName: 
                 {t(`times.${name}`)}
               </Text>
               <Text variant="heading" size={14.5} tone={tone} maxScale={1.5} centered>
-                {formatPrayerTime(day[name], language)}
+                {formatTime(day[name])}
               </Text>
             </View>
           );

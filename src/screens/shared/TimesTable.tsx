@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PrayerDay, TimeName } from '../../domain/prayer/types';
-import { formatPrayerTime } from '../../i18n/prayerFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -72,7 +71,7 @@ interface TimesTableRowProps {
 /** One day on a paper sheet. */
 export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: TimesTableRowProps) {
   const { t } = useTranslation('prayer');
-  const { language, formatDate } = useFormat();
+  const { formatDate, formatTime } = useFormat();
   const { palette } = useTheme();
   const colors = useColors();
   const { maxScale, timesStyle, timeStyle } = useTableLayout(columns);
@@ -82,7 +81,7 @@ export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: 
     isToday && t('table.today'),
     formatDate(day.date, { withWeekday: true }),
     note,
-    ...columns.map(({ name, label }) => `${label} ${formatPrayerTime(day[name], language)}`),
+    ...columns.map(({ name, label }) => `${label} ${formatTime(day[name])}`),
   ];
   return (
     <View
@@ -119,7 +118,7 @@ export function TimesTableRow({ columns, day, title, subtitle, note, isToday }: 
               centered
               style={timeStyle}
             >
-              {formatPrayerTime(day[name], language)}
+              {formatTime(day[name])}
             </Text>
           ))}
         </View>

@@ -10,7 +10,7 @@ import { getRoutinePath } from '../../domain/notifications/reminderRules';
 import type { NamedRegion } from '../../domain/regions/types';
 import { i18n } from '../../i18n';
 import { FORMATTERS } from '../../i18n/format';
-import { formatPrayerTime, formatRegionName } from '../../i18n/prayerFormat';
+import { formatRegionName } from '../../i18n/prayerFormat';
 
 export const HOME_PATH = '';
 const DHIKR_TAB_PATH = 'dhikr';
@@ -24,7 +24,7 @@ function getItemPath({ dhikrId, label }: DhikrRef): string {
 
 export function createContentProvider(language: Language, region: NamedRegion | null): ContentProvider {
   const t = i18n.getFixedT(language, ['notifications', 'prayer', 'quran']);
-  const { joinDetails } = FORMATTERS[language];
+  const { formatTime, joinDetails } = FORMATTERS[language];
   const regionName = region && formatRegionName(region, language);
 
   // Memoized, because Android's plan repeats each title for 30 days.
@@ -37,7 +37,7 @@ export function createContentProvider(language: Language, region: NamedRegion | 
   return {
     getPrayerContent: (alert, day) => ({
       title: getPrayerTitle(alert),
-      body: joinDetails(regionName, formatPrayerTime(day[alert.id], language)),
+      body: joinDetails(regionName, formatTime(day[alert.id])),
       path: `sequence/tesbihat?prayer=${alert.id}&date=${day.date}`,
     }),
     getBeforeEndContent: ({ id, beforeEndMinutes }, endTime) => ({
@@ -45,7 +45,7 @@ export function createContentProvider(language: Language, region: NamedRegion | 
       body: joinDetails(
         t(id === 'imsak' ? 'content.untilSunrise' : 'content.untilEnd', {
           duration: t('minutes', { count: beforeEndMinutes }),
-          time: formatPrayerTime(endTime, language),
+          time: formatTime(endTime),
         }),
         regionName,
       ),

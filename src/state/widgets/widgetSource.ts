@@ -5,13 +5,13 @@ import { toZonedDate } from '../../domain/prayer/timeZone';
 import { WIDGET_DAY_COUNT, type WidgetSource, type WidgetTexts } from '../../domain/widgets/timeline';
 import { i18n } from '../../i18n';
 import { FORMATTERS } from '../../i18n/format';
-import { formatHijriDate, formatPrayerTime, formatRegionName } from '../../i18n/prayerFormat';
+import { formatHijriDate, formatRegionName } from '../../i18n/prayerFormat';
 import { selectPrayerDays, selectRegion } from '../prayer/selectors';
 import type { RootState } from '../types';
 
 function createWidgetTexts(language: Language): WidgetTexts {
   const t = i18n.getFixedT(language, ['widgets', 'prayer', 'common']);
-  const { formatDate, joinDetails } = FORMATTERS[language];
+  const { formatDate, formatTime, joinDetails } = FORMATTERS[language];
   return {
     appName: t('common:appName'),
     nextPrayer: t('nextPrayer'),
@@ -20,7 +20,7 @@ function createWidgetTexts(language: Language): WidgetTexts {
     refreshTimes: t('refreshTimes'),
     refreshVerse: t('refreshVerse'),
     getTimeLabel: (name) => t(`prayer:times.${name}`),
-    formatTime: (time) => formatPrayerTime(time, language),
+    formatTime,
     formatDates: (date, hijriDate) =>
       joinDetails(formatDate(date, { withWeekday: true }), formatHijriDate(hijriDate, language)),
   };

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { toZonedDate } from '../../../domain/prayer/timeZone';
 import type { Region } from '../../../domain/prayer/types';
 import { getQiblaClock } from '../../../domain/qibla/clock';
-import { formatPrayerTime } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Card } from '../../../ui/Card';
 import { IconTile } from '../../../ui/Row';
@@ -12,7 +11,7 @@ import { useNow } from '../../shared/useNow';
 
 export function QiblaClockCard({ region }: { region: Region }) {
   const { t } = useTranslation('tools');
-  const { language } = useFormat();
+  const { formatTime } = useFormat();
   const clock = getQiblaClock(region, toZonedDate(useNow(), region.tz));
   return (
     <Card testID="qibla-clock" style={styles.card}>
@@ -23,7 +22,7 @@ export function QiblaClockCard({ region }: { region: Region }) {
         </Text>
         {clock && (
           <Text variant="figure" tone="action">
-            {formatPrayerTime(clock.time, language)}
+            {formatTime(clock.time)}
           </Text>
         )}
       </View>

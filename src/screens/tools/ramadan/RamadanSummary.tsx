@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../../domain/dates';
 import { type HijriMonth, listHijriMonthDates, toCivilDate } from '../../../domain/hijri/calendar';
-import { formatHijriDate, formatPrayerTime } from '../../../i18n/prayerFormat';
+import { formatHijriDate } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../../../ui/Text';
 import { TickingDigits } from '../../shared/TickingDigits';
@@ -24,7 +24,7 @@ function Caption({ text }: { text: string }) {
 /** A bead for each day of Ramadan, which turns gold at that day's iftar. */
 export function RamadanSummary({ month, regionDay }: { month: HijriMonth; regionDay: RegionDay }) {
   const { t } = useTranslation('tools');
-  const { language, formatDate, formatNumber } = useFormat();
+  const { language, formatDate, formatNumber, formatTime } = useFormat();
   const { now, today, hijriDate } = regionDay;
   const dayCount = listHijriMonthDates(month).length;
   const firstDate = toCivilDate({ ...month, day: 1 });
@@ -35,7 +35,7 @@ export function RamadanSummary({ month, regionDay }: { month: HijriMonth; region
   function renderCenter() {
     if (fastingTime) {
       const { kind, timestamp, day } = fastingTime;
-      const time = formatPrayerTime(kind === 'suhoor' ? day.imsak : day.maghrib, language);
+      const time = formatTime(kind === 'suhoor' ? day.imsak : day.maghrib);
       return (
         <>
           <Caption text={t(`ramadan.until.${kind}`)} />

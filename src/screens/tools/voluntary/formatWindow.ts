@@ -2,10 +2,10 @@ import type { Language } from '../../../domain/language';
 import { toZonedTime } from '../../../domain/prayer/timeZone';
 import type { TimeWindow } from '../../../domain/prayer/windows';
 import { i18n } from '../../../i18n';
-import { formatPrayerTime } from '../../../i18n/prayerFormat';
+import { FORMATTERS } from '../../../i18n/format';
 
 export function formatZonedTime(timestamp: number, tz: string, language: Language): string {
-  return formatPrayerTime(toZonedTime(timestamp, tz), language);
+  return FORMATTERS[language].formatTime(toZonedTime(timestamp, tz));
 }
 
 export function formatWindow({ start, end }: TimeWindow, tz: string, language: Language): string {
