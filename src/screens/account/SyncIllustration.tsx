@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polygon, Rect } from 'react-native-svg';
-import { getCirclePoint, getStarPoints } from '../../ui/geometry';
+import { BeadCircle } from '../../ui/BeadCircle';
+import { getStarPoints } from '../../ui/geometry';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Star } from '../../ui/Star';
 import { useColors } from '../../ui/theme/context';
@@ -34,10 +35,12 @@ function Phone({ transform }: { transform?: string }) {
         />
         <Rect x={23} y={14} width={14} height={3} rx={1.5} fill={colors.text} />
         <G transform="translate(30 52)">
-          {Array.from({ length: RING_BEAD_COUNT }, (_, index) => {
-            const { x, y } = getCirclePoint(0, RING_RADIUS, index / RING_BEAD_COUNT);
-            return <Circle key={index} cx={x} cy={y} r={2.6} />;
-          })}
+          <BeadCircle
+            center={0}
+            radius={RING_RADIUS}
+            beadCount={RING_BEAD_COUNT}
+            getBead={() => ({ radius: 2.6, color: colors.mark })}
+          />
           <Polygon points={getStarPoints(0, 6)} fill={colors.text} />
         </G>
       </G>

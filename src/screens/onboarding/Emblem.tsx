@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { getCirclePoint } from '../../ui/geometry';
+import Svg from 'react-native-svg';
+import { BeadCircle } from '../../ui/BeadCircle';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
@@ -25,19 +25,15 @@ export function Emblem({ icon, size, fraction }: EmblemProps) {
   return (
     <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        {Array.from({ length: BEAD_COUNT }, (_, index) => {
-          const turn = index / BEAD_COUNT;
-          const { x, y } = getCirclePoint(size / 2, size / 2 - beadRadius, turn);
-          return (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={beadRadius}
-              fill={turn < fraction ? palette.bead : colors.divider}
-            />
-          );
-        })}
+        <BeadCircle
+          center={size / 2}
+          radius={size / 2 - beadRadius}
+          beadCount={BEAD_COUNT}
+          getBead={(index) => ({
+            radius: beadRadius,
+            color: index / BEAD_COUNT < fraction ? palette.bead : colors.divider,
+          })}
+        />
       </Svg>
       <Star size={size * 0.78} fill={palette.headerInset} stroke={colors.divider}>
         {icon ? (

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { BeadCircle } from '../../ui/BeadCircle';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Star } from '../../ui/Star';
-import Svg, { Circle } from 'react-native-svg';
-import { getCirclePoint } from '../../ui/geometry';
 import { useTheme } from '../../ui/theme/context';
 
 const SIZE = 76;
@@ -15,10 +15,12 @@ export function Medallion({ icon }: { icon: IconName }) {
   return (
     <View aria-hidden style={styles.medallion}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        {Array.from({ length: BEAD_COUNT }, (_, index) => {
-          const { x, y } = getCirclePoint(SIZE / 2, SIZE / 2 - BEAD_RADIUS, index / BEAD_COUNT);
-          return <Circle key={index} cx={x} cy={y} r={BEAD_RADIUS} fill={bead} />;
-        })}
+        <BeadCircle
+          center={SIZE / 2}
+          radius={SIZE / 2 - BEAD_RADIUS}
+          beadCount={BEAD_COUNT}
+          getBead={() => ({ radius: BEAD_RADIUS, color: bead })}
+        />
       </Svg>
       <Star size={SIZE - 18} stroke={bead}>
         <Icon name={icon} size={24} color={bead} />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon } from 'react-native-svg';
-import { getCirclePoint, getStarPoints } from '../../ui/geometry';
+import Svg, { Polygon } from 'react-native-svg';
+import { BeadCircle } from '../../ui/BeadCircle';
+import { getStarPoints } from '../../ui/geometry';
 import { useColors, useTheme } from '../../ui/theme/context';
 
 interface MedallionProps {
@@ -30,11 +31,16 @@ export function Medallion({ size, beadCount, countedBeadCount, children }: Medal
             strokeWidth={1.4}
             strokeLinejoin="round"
           />
-          {Array.from({ length: beadCount }, (_, index) => {
-            const { x, y } = getCirclePoint(center, center - beadRadius, (index + 0.5) / beadCount);
-            const fill = index < countedBeadCount ? palette.bead : colors.divider;
-            return <Circle key={index} cx={x} cy={y} r={beadRadius} fill={fill} />;
-          })}
+          <BeadCircle
+            center={center}
+            radius={center - beadRadius}
+            beadCount={beadCount}
+            firstPosition={0.5}
+            getBead={(index) => ({
+              radius: beadRadius,
+              color: index < countedBeadCount ? palette.bead : colors.divider,
+            })}
+          />
         </Svg>
       </View>
       {children}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon } from 'react-native-svg';
+import Svg, { Polygon } from 'react-native-svg';
 import { createIntensityScale } from '../../../domain/statistics/intensity';
 import { listWeekCounts, type YearStatistics } from '../../../domain/statistics/year';
 import { useFormat } from '../../../i18n/useFormat';
-import { getCirclePoint, getStarPoints } from '../../../ui/geometry';
+import { BeadCircle } from '../../../ui/BeadCircle';
+import { getStarPoints } from '../../../ui/geometry';
 import { Text } from '../../../ui/Text';
 import { useColors, useTheme } from '../../../ui/theme/context';
 
@@ -25,6 +26,15 @@ export function YearRing({ statistics }: { statistics: YearStatistics }) {
   const total = useFormat().formatNumber(statistics.totalCount);
   const weekCounts = listWeekCounts(statistics);
   const getIntensity = createIntensityScale(weekCounts);
+
+  function getWeekBead(weekIndex: number) {
+    const count = weekCounts[weekIndex] ?? 0;
+    return {
+      radius: BEAD_RADIUS_BY_INTENSITY[getIntensity(count)],
+      color: count > 0 ? palette.bead : divider,
+    };
+  }
+
   return (
     <View style={styles.ring}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -35,13 +45,12 @@ export function YearRing({ statistics }: { statistics: YearStatistics }) {
             stroke={divider}
             strokeWidth={1.4}
           />
-          {weekCounts.map((count, weekIndex) => {
-            const { x, y } = getCirclePoint(CENTER, RING_RADIUS, weekIndex / weekCounts.length);
-            const radius = BEAD_RADIUS_BY_INTENSITY[getIntensity(count)];
-            return (
-              <Circle key={weekIndex} cx={x} cy={y} r={radius} fill={count > 0 ? palette.bead : divider} />
-            );
-          })}
+          <BeadCircle
+            center={CENTER}
+            radius={RING_RADIUS}
+            beadCount={weekCounts.length}
+            getBead={getWeekBead}
+          />
         </Svg>
       </View>
       <Text

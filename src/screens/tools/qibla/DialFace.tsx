@@ -1,4 +1,5 @@
 import Svg, { Circle, G, Path, Polygon } from 'react-native-svg';
+import { BeadCircle } from '../../../ui/BeadCircle';
 import { getCirclePoint, getStarPoints } from '../../../ui/geometry';
 import { useColors, useTheme } from '../../../ui/theme/context';
 
@@ -46,10 +47,14 @@ export function DialFace({ size, bearing, isAligned }: DialFaceProps) {
         <Polygon points={getStarPoints(0, 45)} transform="rotate(22.5)" />
       </G>
       <G transform={`rotate(${bearing})`}>
-        {Array.from({ length: BEAD_COUNT }, (_, index) => {
-          const { x, y } = getCirclePoint(0, RING_RADIUS, (index + 2) / BEAD_POSITION_COUNT);
-          return <Circle key={index} cx={x} cy={y} r={8} fill={ornamentColor} />;
-        })}
+        <BeadCircle
+          center={0}
+          radius={RING_RADIUS}
+          beadCount={BEAD_COUNT}
+          positionCount={BEAD_POSITION_COUNT}
+          firstPosition={2}
+          getBead={() => ({ radius: 8, color: ornamentColor })}
+        />
         <Path d="M0 50L-10 0H10Z" fill={colors.text} fillOpacity={0.35} />
         <Path d="M0 -104L-11 0H11Z" fill={palette.bead} />
         <Path d="M0 -104V0H11Z" fill={palette.deep} fillOpacity={0.18} />
