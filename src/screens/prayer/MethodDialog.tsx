@@ -7,9 +7,7 @@ import { setCalculation } from '../../state/prayer/regionActions';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { DividedList } from '../../ui/Divider';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
-import { Touchable } from '../../ui/Touchable';
+import { RadioRow } from '../../ui/RadioRow';
 
 export function MethodDialog({ region, onClose }: { region: Region; onClose(): void }) {
   const { t } = useTranslation(['prayer', 'common']);
@@ -31,18 +29,13 @@ export function MethodDialog({ region, onClose }: { region: Region; onClose(): v
       <View role="radiogroup" aria-label={t('settings.method')}>
         <DividedList>
           {methods.map((method) => (
-            <Touchable
+            <RadioRow
               key={method}
-              role="radio"
-              aria-checked={method === region.method}
+              title={t(`methods.${method}`)}
+              subtitle={method === defaultMethod ? t('settings.recommended') : undefined}
+              selected={method === region.method}
               onPress={() => chooseMethod(method)}
-            >
-              <Row
-                leading={<Icon name={method === region.method ? 'radiobox-marked' : 'radiobox-blank'} />}
-                title={t(`methods.${method}`)}
-                subtitle={method === defaultMethod ? t('settings.recommended') : undefined}
-              />
-            </Touchable>
+            />
           ))}
         </DividedList>
       </View>

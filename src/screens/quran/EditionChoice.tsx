@@ -6,9 +6,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { settingsChanged } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
-import { Touchable } from '../../ui/Touchable';
+import { RadioRow } from '../../ui/RadioRow';
 import { useMeaningEdition } from './useMeaningEdition';
 
 export function EditionChoice({ onChosen }: { onChosen(): void }) {
@@ -24,18 +22,13 @@ export function EditionChoice({ onChosen }: { onChosen(): void }) {
   return (
     <View role="radiogroup" aria-label={t('editionChoice')}>
       {listEditions().map((edition) => (
-        <Touchable
+        <RadioRow
           key={edition}
-          role="radio"
-          aria-checked={edition === selectedEdition}
+          title={t(`editions.${edition}`)}
+          subtitle={t(`editionDescriptions.${edition}`)}
+          selected={edition === selectedEdition}
           onPress={() => chooseEdition(edition)}
-        >
-          <Row
-            leading={<Icon name={edition === selectedEdition ? 'radiobox-marked' : 'radiobox-blank'} />}
-            title={t(`editions.${edition}`)}
-            subtitle={t(`editionDescriptions.${edition}`)}
-          />
-        </Touchable>
+        />
       ))}
     </View>
   );

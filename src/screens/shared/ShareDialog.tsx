@@ -1,22 +1,20 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYER_NAMES, type Layers, toggleLayer } from '../../domain/settings';
 import { formatShareableText, type ShareableText } from '../../domain/shareableText';
-import { useServices } from '../../services/context';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
 import { RADIUS } from '../../ui/theme/tokens';
 import { SharePicture } from './SharePicture';
+import { useShareSheet } from './sharing/useShareSheet';
 
 /** Shares `text` as plain text or as the previewed picture, with the layers that the user picks. */
 export function ShareDialog({ text, onClose }: { text: ShareableText; onClose(): void }) {
   const { t, i18n } = useTranslation(['quran', 'common']);
-  const { sharing } = useServices();
-  const pictureRef = useRef<View>(null);
-  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
+  const { status, pictureRef, shareText, sharePicture } = useShareSheet(onClose);
   const hasArabic = text.passages.length > 0;
   const layerNames = LAYER_NAMES.filter((name) => (name === 'arabic' ? hasArabic : text[name]));
   const [layers, setLayers] = useState<Layers>({
@@ -24,18 +22,6 @@ export function ShareDialog({ text, onClose }: { text: ShareableText; onClose():
     reading: false,
     meaning: text.meaning !== '' && (i18n.language === 'tr' || !hasArabic),
   });
-
-  // The dialog stays open while sharing: iOS presents the share sheet from it.
-  async function shareAs(format: 'text' | 'picture'): Promise<void> {
-    setStatus('sharing');
-    try {
-      if (format === 'text') await sharing.shareText(formatShareableText(text, layers));
-      else if (pictureRef.current) await sharing.shareImage(pictureRef.current);
-      onClose();
-    } catch {
-      setStatus('failed');
-    }
-  }
 
   return (
     <Dialog
@@ -48,14 +34,14 @@ export function ShareDialog({ text, onClose }: { text: ShareableText; onClose():
           icon="text"
           label={t('share.asText')}
           disabled={status === 'sharing'}
-          onPress={() => void shareAs('text')}
+          onPress={() => shareText(formatShareableText(text, layers))}
         />,
         <Button
           key="picture"
           icon="image-outline"
           label={t('share.asPicture')}
           disabled={status === 'sharing'}
-          onPress={() => void shareAs('picture')}
+          onPress={sharePicture}
         />,
       ]}
       footer={

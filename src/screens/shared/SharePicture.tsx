@@ -1,17 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Layers } from '../../domain/settings';
 import { formatShareableText, type ShareableText } from '../../domain/shareableText';
 import { useAppSelector } from '../../state/hooks';
-import { Icon } from '../../ui/Icon';
 import { LayeredText } from '../../ui/LayeredText';
 import { Ornament } from '../../ui/Ornament';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, ThemeContext, useTheme } from '../../ui/theme/context';
 import { createPalette } from '../../ui/theme/palette';
 import { RADIUS } from '../../ui/theme/tokens';
+import { BrandLine } from './sharing/BrandLine';
 
 const TEXT_SCALES = { short: 0.85, long: 0.68 };
 const MAX_SHORT_TEXT_LENGTH = 400;
@@ -25,7 +24,6 @@ interface SharePictureProps {
 
 /** The view that is captured as a PNG. It ignores the sender's dark theme and text size. */
 export function SharePicture({ text, layers, ref }: SharePictureProps) {
-  const { t } = useTranslation('common');
   const theme = useTheme();
   const palette = createPalette(
     useAppSelector((state) => state.settings.accent),
@@ -64,10 +62,7 @@ export function SharePicture({ text, layers, ref }: SharePictureProps) {
               </View>
             </View>
           </SurfaceContext>
-          <View style={styles.brand}>
-            <Icon name="beads" size={16} color={palette.bead} />
-            <Text variant="label">{t('appName')}</Text>
-          </View>
+          <BrandLine />
         </LinearGradient>
       </View>
     </ThemeContext>
@@ -88,5 +83,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: ARCH_RADIUS,
   },
   attribution: { marginTop: 4 },
-  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

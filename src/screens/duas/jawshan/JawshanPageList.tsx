@@ -8,6 +8,7 @@ import type { Layers } from '../../../domain/settings';
 import { saveJawshanChapter } from '../../../state/duas/jawshanPosition';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectLayers } from '../../../state/settings';
+import { useInitialScrollIndex } from '../../../ui/useInitialScrollIndex';
 import { DRAW_DISTANCE } from '../listLayout';
 import { ChapterHeading } from './ChapterHeading';
 import { JawshanLineRow } from './JawshanLineRow';
@@ -72,6 +73,10 @@ interface RowListProps {
   onJump(chapter: number): void;
 }
 
+function getRowKind(row: JawshanRow): string {
+  return row.kind;
+}
+
 function RowList({
   pageNumber,
   rows,
@@ -81,16 +86,9 @@ function RowList({
   onViewableItemsChanged,
   onJump,
 }: RowListProps) {
-  const [initialIndex] = useState(topIndex);
+  const { initialScrollIndex, getItemType } = useInitialScrollIndex(topIndex, getRowKind);
   // Measuring rows above the viewport during the initial scroll shifts it, so none is mounted before a drag.
   const [drawDistance, setDrawDistance] = useState(0);
-
-  // FlashList estimates heights by item type. Rows overlap if the estimate for those above
-  // `initialScrollIndex` changes during the first layout, so they have a type of their own.
-  const getRowType = useCallback(
-    (row: JawshanRow, index: number) => (index < initialIndex ? 'above' : row.kind),
-    [initialIndex],
-  );
 
   const renderRow = useCallback(
     ({ item }: { item: JawshanRow }) =>
@@ -108,11 +106,11 @@ function RowList({
       tabIndex={0}
       data={rows}
       keyExtractor={(_row, index) => String(index)}
-      getItemType={getRowType}
+      getItemType={getItemType}
       renderItem={renderRow}
       drawDistance={drawDistance}
       onScrollBeginDrag={() => setDrawDistance(DRAW_DISTANCE)}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={initialScrollIndex}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={onViewableItemsChanged}
       ListFooterComponent={<PageFooter pageNumber={pageNumber} onJump={onJump} />}

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, useWindowDimensions } from 'react-native';
 import type { VerseScope } from '../../../domain/quran/records';
 import type { Verse } from '../../../domain/quran/types';
 import { formatVerseKey } from '../../../domain/quran/verseKey';
+import { useInitialScrollIndex } from '../../../ui/useInitialScrollIndex';
 import { ReaderFooter } from './ReaderFooter';
 import { VerseItem } from './VerseItem';
 
@@ -32,14 +33,7 @@ function getItemBottom(list: FlashListRef<Verse>, index: number): number {
 export function VerseList({ scope, verses, initialVerse, onScroll }: VerseListProps) {
   const listRef = useRef<FlashListRef<Verse>>(null);
   const windowHeight = useWindowDimensions().height;
-  const [initialIndex] = useState(() => verses.indexOf(initialVerse));
-
-  // FlashList estimates heights by item type. If the estimate for the rows above `initialScrollIndex`
-  // changes during the first layout, rows overlap, so those rows have a type of their own.
-  const getVerseType = useCallback(
-    (_verse: Verse, index: number) => (index < initialIndex ? 'above' : 'below'),
-    [initialIndex],
-  );
+  const { initialScrollIndex, getItemType } = useInitialScrollIndex<Verse>(verses.indexOf(initialVerse));
 
   const handleScroll = useCallback(
     ({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) => {
@@ -58,7 +52,9 @@ export function VerseList({ scope, verses, initialVerse, onScroll }: VerseListPr
 
   // A verse near the end can reach the top of the viewport only if the footer fills the rest.
   const footerHeight =
-    initialIndex > 0 ? Math.max(0, windowHeight - (verses.length - initialIndex) * MIN_VERSE_HEIGHT) : 0;
+    initialScrollIndex > 0
+      ? Math.max(0, windowHeight - (verses.length - initialScrollIndex) * MIN_VERSE_HEIGHT)
+      : 0;
   const footer = useMemo(
     () => <ReaderFooter scope={scope} minHeight={footerHeight} />,
     [scope, footerHeight],
@@ -71,10 +67,10 @@ export function VerseList({ scope, verses, initialVerse, onScroll }: VerseListPr
       tabIndex={0}
       data={verses}
       keyExtractor={formatVerseKey}
-      getItemType={getVerseType}
+      getItemType={getItemType}
       renderItem={renderVerse}
       drawDistance={DRAW_DISTANCE}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={initialScrollIndex}
       onScroll={handleScroll}
       scrollEventThrottle={16}
       ListFooterComponent={footer}

@@ -1,12 +1,11 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { YearStatistics } from '../../../domain/statistics/year';
-import { useServices } from '../../../services/context';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { RADIUS } from '../../../ui/theme/tokens';
+import { useShareSheet } from '../../shared/sharing/useShareSheet';
 import { SummaryPicture } from './SummaryPicture';
 
 interface SummaryDialogProps {
@@ -17,16 +16,7 @@ interface SummaryDialogProps {
 
 export function SummaryDialog({ statistics, reviewCount, onClose }: SummaryDialogProps) {
   const { t } = useTranslation(['subscription', 'quran', 'common']);
-  const { sharing } = useServices();
-  const pictureRef = useRef<View>(null);
-  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
-
-  // The dialog stays open while sharing: iOS presents the share sheet from it.
-  function sharePicture(): void {
-    if (!pictureRef.current) return;
-    setStatus('sharing');
-    sharing.shareImage(pictureRef.current).then(onClose, () => setStatus('failed'));
-  }
+  const { status, pictureRef, sharePicture } = useShareSheet(onClose);
 
   return (
     <Dialog

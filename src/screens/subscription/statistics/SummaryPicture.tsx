@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { getDhikr } from '../../../content/dhikr';
 import type { YearStatistics } from '../../../domain/statistics/year';
 import { useFormat } from '../../../i18n/useFormat';
-import { Icon } from '../../../ui/Icon';
 import { Ornament } from '../../../ui/Ornament';
 import { Text } from '../../../ui/Text';
 import { ThemeContext, useTheme } from '../../../ui/theme/context';
 import { RADIUS } from '../../../ui/theme/tokens';
+import { BrandLine } from '../../shared/sharing/BrandLine';
 import { YearRing } from './YearRing';
 
 interface SummaryPictureProps {
@@ -20,7 +20,7 @@ interface SummaryPictureProps {
 
 /** The view that is captured as a PNG. It ignores the system text size, so that every picture has one layout. */
 export function SummaryPicture({ statistics, reviewCount, ref }: SummaryPictureProps) {
-  const { t } = useTranslation(['subscription', 'common']);
+  const { t } = useTranslation('subscription');
   const { language, formatDigits, formatNumber } = useFormat();
   const theme = useTheme();
   const { palette, scheme } = theme;
@@ -68,10 +68,7 @@ export function SummaryPicture({ statistics, reviewCount, ref }: SummaryPictureP
               </View>
             )}
           </View>
-          <View style={styles.brand}>
-            <Icon name="beads" size={16} color={palette.bead} />
-            <Text variant="label">{t('common:appName')}</Text>
-          </View>
+          <BrandLine />
         </LinearGradient>
       </View>
     </ThemeContext>
@@ -89,5 +86,4 @@ const styles = StyleSheet.create({
   },
   figures: { flexDirection: 'row', gap: 4 },
   figure: { flex: 1 },
-  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 });
