@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Star } from './Star';
 import { useTheme } from './theme/context';
-import { COMPACT_WINDOW_HEIGHT } from './theme/tokens';
+import { useIsShortWindow } from './windowLayout';
 
 /** An icon in a gold star, at the top of a dialog. It shrinks on a short window. */
 export function DialogEmblem({ icon }: { icon: IconName }) {
   const { palette } = useTheme();
-  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 56 : 92;
+  const size = useIsShortWindow() ? 56 : 92;
   return (
     <View style={styles.emblem}>
       <Star size={size} stroke={palette.bead}>

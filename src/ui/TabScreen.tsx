@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, Sheet, type SheetSurface } from './Sheet';
 import { Text } from './Text';
 import { useTheme } from './theme/context';
-import { COMPACT_WINDOW_HEIGHT, RADIUS } from './theme/tokens';
+import { RADIUS } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useIsShortWindow } from './windowLayout';
 
 interface SheetTabs<T> {
   options: readonly { value: T; label: string }[];
@@ -24,7 +25,7 @@ interface TabScreenProps<T> {
 
 /** A bottom tab's screen: a calligraphic title, and tabs that rise out of the sheet. */
 export function TabScreen<T>({ calligraphy, title, tabs, surface = 'paper', children }: TabScreenProps<T>) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <ScreenFrame>
       <Text

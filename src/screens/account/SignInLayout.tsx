@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../ui/Icon';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StackScreen } from '../../ui/StackScreen';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/context';
-import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
+import { useIsShortWindow } from '../../ui/windowLayout';
 import { EmailAddress } from './EmailAddress';
 
 interface SignInLayoutProps {
@@ -24,7 +24,7 @@ export function SignInLayout({ icon, heading, message, email, submitButton, chil
   const { t } = useTranslation('account');
   const { palette } = useTheme();
   // On a small phone the emblem would push the field behind the keyboard.
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <StackScreen title={t('signIn')} footer={submitButton}>
       <ScrollContent>

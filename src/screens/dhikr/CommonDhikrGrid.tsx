@@ -7,7 +7,7 @@ import { ArabicText } from '../../ui/ArabicText';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import { useCounterProgress } from '../shared/useCounterProgress';
 import { useOpenCounter } from '../shared/useOpenCounter';
 import { CountBadge } from './CountBadge';

@@ -6,7 +6,7 @@ import { ProgressRing } from '../../ui/Progress';
 import { Row, type RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import { useCounterProgress } from '../shared/useCounterProgress';
 import { useOpenCounter } from '../shared/useOpenCounter';
 

@@ -10,7 +10,7 @@ import { selectAllTallies } from '../../state/counter/tallySelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import { useCounterProgress } from '../shared/useCounterProgress';
 import { useStreak } from '../shared/useStreak';
 import { CounterRow } from './CounterRow';

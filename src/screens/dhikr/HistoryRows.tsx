@@ -12,7 +12,7 @@ import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/tokens';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import { useUndoToast } from '../shared/useUndoToast';
 import { CountBadge } from './CountBadge';
 

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { StarNumber } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import { useOpenCounter } from '../shared/useOpenCounter';
 
 export function NameRow({ name }: { name: Name }) {

@@ -3,7 +3,7 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 import type { Topic } from './useTopics';
 
 export function TopicRow({ topic }: { topic: Topic }) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toHijri } from '../../domain/hijri/calendar';
 import type { PrayerDay } from '../../domain/prayer/types';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { IconTile, Row } from '../../ui/Row';
-import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
+import { useIsShortWindow } from '../../ui/windowLayout';
 import { MissingTimes } from '../shared/MissingTimes';
 import { ResumeCard } from '../shared/ResumeCard';
 import { useDayOverview } from '../shared/useDayOverview';
@@ -16,7 +16,7 @@ import { SequenceCard } from './SequenceCard';
 /** The cards for this time of day, and the last dhikr. */
 export function PrimaryCards() {
   const overview = useDayOverview(useNow());
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const areTimesMissing = !overview?.next;
   // In both cases the other cards would push the last dhikr off the screen.
   const isResumeFirst = isCompact || areTimesMissing;

@@ -7,7 +7,7 @@ import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
 import { Touchable } from '../../ui/Touchable';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/windowLayout';
 
 const TOOLS = [
   { routeName: 'Qibla', icon: 'compass-outline' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button';
 import type { IconName } from '../../ui/Icon';
@@ -10,8 +10,7 @@ import { ScreenFrame } from '../../ui/Sheet';
 import { Skyline } from '../../ui/Skyline';
 import { Text } from '../../ui/Text';
 import { SurfaceContext, useTheme } from '../../ui/theme/context';
-import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout, useIsShortWindow } from '../../ui/windowLayout';
 import { Emblem } from './Emblem';
 
 interface StepLayoutProps {
@@ -39,7 +38,7 @@ export function StepLayout({
   const { palette } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const isNarrow = useIsNarrowLayout();
   const hasRoomForEmblem = !(isCompact && isNarrow);
 

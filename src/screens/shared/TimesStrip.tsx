@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type PrayerDay, TIME_NAMES, type TimeName } from '../../domain/prayer/types';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
 import { useColors, useTheme } from '../../ui/theme/context';
-import { MAX_COLUMN_WIDTH, RADIUS } from '../../ui/theme/tokens';
+import { RADIUS } from '../../ui/theme/tokens';
+import { useColumnWidth } from '../../ui/windowLayout';
 
 /** The window width that six times in one row need at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 320;
@@ -15,7 +16,7 @@ export function TimesStrip({ day, currentName }: { day: PrayerDay; currentName: 
   const { formatTime } = useFormat();
   const { fontScale } = useTheme();
   const colors = useColors();
-  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const width = useColumnWidth();
   const cellStyle = width >= MIN_SINGLE_ROW_WIDTH * fontScale ? styles.sixthCell : styles.thirdCell;
   return (
     <View style={styles.container}>

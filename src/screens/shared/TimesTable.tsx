@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PrayerDay, TimeName } from '../../domain/prayer/types';
 import { useFormat } from '../../i18n/useFormat';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useColors, useTheme } from '../../ui/theme/context';
-import { MAX_COLUMN_WIDTH, RADIUS } from '../../ui/theme/tokens';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { RADIUS } from '../../ui/theme/tokens';
+import { useColumnWidth, useIsNarrowLayout } from '../../ui/windowLayout';
 
 /** The window width that one column needs at the default text size, margins included. */
 const BASE_COLUMN_WIDTH = 47;
@@ -20,7 +20,7 @@ export interface TimesColumn {
 
 /** Text grows with the system size while the columns fit. With large text the times wrap onto a second line. */
 function useTableLayout(columns: readonly TimesColumn[]) {
-  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const width = useColumnWidth();
   const timesPerLine = useIsNarrowLayout() ? Math.min(columns.length, NARROW_TIMES_PER_LINE) : columns.length;
   return {
     maxScale: Math.min(MAX_TEXT_SCALE, width / (timesPerLine + 1) / BASE_COLUMN_WIDTH),

@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { ProgressRing } from '../../../ui/Progress';
 import { Row } from '../../../ui/Row';
 import { useColors } from '../../../ui/theme/context';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import { SOURCE_ICONS } from '../sourceIcons';
 import { useMemoFormat } from '../useMemoFormat';
 

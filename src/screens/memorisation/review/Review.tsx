@@ -14,7 +14,7 @@ import type { Undo } from '../../../state/types';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { StackScreen } from '../../../ui/StackScreen';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import { useKeepAwake } from '../../shared/useKeepAwake';
 import { useToday } from '../../shared/useNow';
 import { MemoPageView } from '../text/MemoPageView';

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { isPageNumber } from '../../../domain/quran/mushaf';
 import { getPageAfterSwipe } from '../../../domain/quran/pageTurn';
 import { useTheme } from '../../../ui/theme/context';
-import { MAX_COLUMN_WIDTH } from '../../../ui/theme/tokens';
+import { useColumnWidth } from '../../../ui/windowLayout';
 
 const TURN_DURATION_MS = 220;
 
@@ -57,7 +57,7 @@ interface PageSwiperProps {
 
 /** Shows `page`, with its two neighbours ready beside it. */
 export function PageSwiper({ page, onPageChange, renderPage }: PageSwiperProps) {
-  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const width = useColumnWidth();
   const duration = useTheme().isMotionReduced ? 0 : TURN_DURATION_MS;
   const position = useSharedValue(page);
   // Neighbours are laid out after the current page has been drawn.

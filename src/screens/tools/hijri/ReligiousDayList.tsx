@@ -5,7 +5,7 @@ import { ListCard } from '../../../ui/Card';
 import type { IconName } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import { Badge } from '../Badge';
 import type { RegionDay } from '../useRegionDay';
 import { useDaysLeft } from './useDaysLeft';

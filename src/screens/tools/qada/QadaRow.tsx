@@ -17,7 +17,7 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme/context';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import { useQadaPrayerName } from './useQadaPrayerName';
 
 /** Below this window width, the buttons go under the count. */

@@ -9,7 +9,7 @@ import { formatHijriMonth } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import { type TimesColumn, TimesTableHeader, TimesTableRow } from '../../shared/TimesTable';
 
 /** Earlier days start collapsed, so that today's row is on the first screen. */

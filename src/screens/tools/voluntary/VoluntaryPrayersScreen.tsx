@@ -7,7 +7,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { ListCard } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { SectionHeader } from '../../../ui/SectionHeader';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import type { ScreenProps } from '../../routes';
 import { ListAd } from '../../shared/ListAd';
 import { MissingTimes } from '../../shared/MissingTimes';
