@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { WriteFailureNotice } from '../screens/recovery/WriteFailureNotice';
-import { AdhanOverlay } from '../screens/reminders/AdhanOverlay';
+import { AdhanOverlay } from '../screens/reminders/adhan/AdhanOverlay';
 import { useAppSelector } from '../state/hooks';
 import { ToastHost } from '../ui/toast';
 import { ErrorBoundary } from './ErrorBoundary';

@@ -11,8 +11,8 @@ import { parseLinkId } from '../routeTypes';
 import { DhikrTotalBar } from '../shared/DhikrTotalBar';
 import { HistoryGate } from '../shared/HistoryGate';
 import { ListAd } from '../shared/ListAd';
+import { StartCountingButton } from '../shared/StartCountingButton';
 import { PeriodChoice } from './PeriodChoice';
-import { StartCountingButton } from './StartCountingButton';
 import { useDhikrTotals } from './useDhikrTotals';
 
 export function DhikrTotalsScreen({ navigation, route }: ScreenProps<'DhikrTotals'>) {

@@ -12,9 +12,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { StackScreen } from '../../ui/StackScreen';
 import { HistoryGate } from '../shared/HistoryGate';
 import { ListAd } from '../shared/ListAd';
+import { StartCountingButton } from '../shared/StartCountingButton';
 import { useToday } from '../shared/useNow';
 import { DayHeader, EntryRow, OngoingRow } from './HistoryRows';
-import { StartCountingButton } from './StartCountingButton';
 
 const DAYS_PER_PAGE = 30;
 

@@ -14,9 +14,9 @@ import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { HistoryGate } from '../shared/HistoryGate';
+import { StartCountingButton } from '../shared/StartCountingButton';
 import { useToday } from '../shared/useNow';
 import { DhikrTotalsCard } from './DhikrTotalsCard';
-import { StartCountingButton } from './StartCountingButton';
 
 export function ReportSection() {
   const { t } = useTranslation('dhikr');

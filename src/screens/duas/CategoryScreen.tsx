@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
+import { DRAW_DISTANCE, listStyles } from '../../ui/listLayout';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import type { ScreenProps } from '../routes';
@@ -21,7 +22,6 @@ import { NotFoundScreen } from '../shared/NotFoundScreen';
 import { DuaRow } from './DuaRow';
 import { getItemCountKey } from './getItemCountKey';
 import { GroupHeading } from './GroupHeading';
-import { DRAW_DISTANCE, listStyles } from './listLayout';
 import { TextRow } from './TextRow';
 
 export function CategoryScreen({ navigation, route: { params } }: ScreenProps<'DuaCategory'>) {

@@ -15,7 +15,7 @@ import { StackScreen } from '../../ui/StackScreen';
 import type { ScreenProps } from '../routes';
 import { NotFoundScreen } from '../shared/NotFoundScreen';
 import { ReadingToolbar } from '../shared/ReadingToolbar';
-import { ShareDialog } from '../shared/ShareDialog';
+import { ShareDialog } from '../shared/sharing/ShareDialog';
 import { useKeepAwake } from '../shared/useKeepAwake';
 import { useOpenCounter } from '../shared/useOpenCounter';
 import { DuaSourceCard } from './DuaSourceCard';

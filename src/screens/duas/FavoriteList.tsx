@@ -6,10 +6,10 @@ import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
+import { DRAW_DISTANCE, listStyles } from '../../ui/listLayout';
 import { ListAd } from '../shared/ListAd';
 import { DuaRow } from './DuaRow';
 import { FavoriteButton } from './FavoriteButton';
-import { DRAW_DISTANCE, listStyles } from './listLayout';
 
 function renderFavorite({ item }: { item: Dua }) {
   return <DuaRow dua={item} count={item.defaultCount} control={<FavoriteButton duaId={item.id} />} />;

@@ -7,11 +7,11 @@ import { createSearchKey, filterByQuery } from '../../domain/duas/search';
 import type { Dua } from '../../domain/duas/types';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
+import { DRAW_DISTANCE, listStyles } from '../../ui/listLayout';
 import { Text } from '../../ui/Text';
 import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import { ListAd } from '../shared/ListAd';
 import { DuaRow } from './DuaRow';
-import { DRAW_DISTANCE, listStyles } from './listLayout';
 import { TopicRow } from './TopicRow';
 import { useTopics } from './useTopics';
 

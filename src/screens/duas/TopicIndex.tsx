@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { groupBy } from '../../domain/collections';
 import { DividedList } from '../../ui/Divider';
 import { Icon } from '../../ui/Icon';
+import { listStyles } from '../../ui/listLayout';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/context';
@@ -11,7 +12,6 @@ import { RADIUS } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ListAd } from '../shared/ListAd';
 import { GroupHeading } from './GroupHeading';
-import { listStyles } from './listLayout';
 import { TopicRow } from './TopicRow';
 import { type Topic, useTopics } from './useTopics';
 

@@ -5,7 +5,7 @@ import type { PrayerTime } from '../../domain/prayer/timeline';
 import { formatDuration } from '../../i18n/scheduleFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { Text } from '../../ui/Text';
-import { TickingDigits } from '../shared/TickingDigits';
+import { TickingDigits } from '../shared/prayer/TickingDigits';
 
 const MAX_DIGIT_SIZE = 54;
 /** The font size, as a share of the window's width, at which six digits fit between the ornaments. */

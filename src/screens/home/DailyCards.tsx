@@ -15,7 +15,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { NarrationCitation } from '../shared/NarrationCitation';
-import { ShareDialog } from '../shared/ShareDialog';
+import { ShareDialog } from '../shared/sharing/ShareDialog';
 import { useToday } from '../shared/useNow';
 
 /** The verse and the hadith of the day. */

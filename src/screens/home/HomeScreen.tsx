@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { ScrollingSheet } from '../../ui/ScrollingSheet';
 import { ScreenFrame } from '../../ui/Sheet';
 import { DueReviewsCard } from '../memorisation/DueReviewsCard';
-import { PermissionBanner } from '../reminders/PermissionBanner';
+import { PermissionBanner } from '../shared/PermissionBanner';
 import { DailyCards } from './DailyCards';
 import { HomeHeader } from './HomeHeader';
 import { PrimaryCards } from './PrimaryCards';

@@ -7,9 +7,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { IconTile, Row } from '../../ui/Row';
 import { useIsShortWindow } from '../../ui/windowLayout';
-import { MissingTimes } from '../shared/MissingTimes';
+import { MissingTimes } from '../shared/prayer/MissingTimes';
+import { useDayOverview } from '../shared/prayer/useDayOverview';
 import { ResumeCard } from '../shared/ResumeCard';
-import { useDayOverview } from '../shared/useDayOverview';
 import { useNow } from '../shared/useNow';
 import { SequenceCard } from './SequenceCard';
 

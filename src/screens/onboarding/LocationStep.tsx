@@ -8,9 +8,9 @@ import { selectRegion } from '../../state/prayer/selectors';
 import { Button } from '../../ui/Button';
 import { Card, ListCard } from '../../ui/Card';
 import { Row } from '../../ui/Row';
-import { TimesStrip } from '../shared/TimesStrip';
-import { useDayOverview } from '../shared/useDayOverview';
-import { useLocateDevice } from '../shared/useLocateDevice';
+import { TimesStrip } from '../shared/prayer/TimesStrip';
+import { useDayOverview } from '../shared/prayer/useDayOverview';
+import { useLocateDevice } from '../shared/prayer/useLocateDevice';
 import { useNow } from '../shared/useNow';
 
 export function LocationStep() {

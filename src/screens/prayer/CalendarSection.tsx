@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { showToast } from '../../ui/toast';
-import { useCalendarDownload } from '../shared/useCalendarDownload';
+import { useCalendarDownload } from '../shared/prayer/useCalendarDownload';
 
 /** The download status of the region's calendar. */
 export function CalendarSection({ today }: { today: IsoDate }) {

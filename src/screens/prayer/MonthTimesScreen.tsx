@@ -23,8 +23,8 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { ListAd } from '../shared/ListAd';
-import { MissingTimes } from '../shared/MissingTimes';
-import { TimesTableHeader, TimesTableRow } from '../shared/TimesTable';
+import { MissingTimes } from '../shared/prayer/MissingTimes';
+import { TimesTableHeader, TimesTableRow } from '../shared/prayer/TimesTable';
 import { useNow } from '../shared/useNow';
 import { ProvinceCalendarNote } from './ProvinceCalendarNote';
 

@@ -20,7 +20,7 @@ import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { useScrollToTopOnChange } from '../../ui/useScrollToTopOnChange';
 import type { ScreenProps } from '../routes';
-import { useLocateDevice } from '../shared/useLocateDevice';
+import { useLocateDevice } from '../shared/prayer/useLocateDevice';
 import { PickerList, RegionList } from './RegionList';
 
 export function RegionPickerScreen({ navigation, route: { params } }: ScreenProps<'RegionPicker'>) {

@@ -15,7 +15,7 @@ import { SurfaceContext, useTheme } from '../../ui/theme/context';
 import { RADIUS } from '../../ui/theme/tokens';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
-import { ShareDialog } from '../shared/ShareDialog';
+import { ShareDialog } from '../shared/sharing/ShareDialog';
 import { BookmarkButton } from './BookmarkButton';
 import { EditionDialog } from './EditionChoice';
 import { createShareableVerse } from './shareableVerse';

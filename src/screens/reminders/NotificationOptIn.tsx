@@ -4,8 +4,8 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { usePermissionStatus } from '../shared/usePermissionStatus';
 import { NotificationPreview } from './NotificationPreview';
-import { usePermissionStatus } from './usePermissionStatus';
 
 /** Onboarding's step: asks for the notification permission, and then for exact alarms on Android. */
 export function NotificationOptIn() {

@@ -1,8 +1,8 @@
 import { COUNTER_SCREEN_OPTIONS } from '../counter/routes';
 import type { RouteDefinitions } from '../routeTypes';
-import { AdhanSettingsScreen } from './AdhanSettingsScreen';
-import { ReminderEditorScreen } from './ReminderEditorScreen';
-import { RemindersScreen } from './RemindersScreen';
+import { AdhanSettingsScreen } from './adhan/AdhanSettingsScreen';
+import { ReminderEditorScreen } from './editor/ReminderEditorScreen';
+import { RemindersScreen } from './list/RemindersScreen';
 import { RoutineScreen } from './RoutineScreen';
 
 export type ReminderRouteParams = {

@@ -13,6 +13,7 @@ import { selectJawshanChapter } from '../../../state/duas/jawshanPosition';
 import { useAppSelector } from '../../../state/hooks';
 import { DividedList } from '../../../ui/Divider';
 import { Icon } from '../../../ui/Icon';
+import { listStyles } from '../../../ui/listLayout';
 import { ProgressBar } from '../../../ui/Progress';
 import { Row } from '../../../ui/Row';
 import { ScrollContent } from '../../../ui/ScrollContent';
@@ -22,7 +23,6 @@ import { useColors } from '../../../ui/theme/context';
 import { RADIUS } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { ListAd } from '../../shared/ListAd';
-import { listStyles } from '../listLayout';
 import { useJawshanLabels } from './useJawshanLabels';
 
 /** The Jawshan's pages, under a card that resumes reading. */

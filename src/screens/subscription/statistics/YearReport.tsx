@@ -11,7 +11,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { ScrollContent } from '../../../ui/ScrollContent';
 import { Text } from '../../../ui/Text';
 import { DhikrTotalBar } from '../../shared/DhikrTotalBar';
-import { StartCountingButton } from '../../dhikr/StartCountingButton';
+import { StartCountingButton } from '../../shared/StartCountingButton';
 import { CalendarCard } from './CalendarCard';
 import { MemorisationCard } from './MemorisationCard';
 import { MonthsCard } from './MonthsCard';

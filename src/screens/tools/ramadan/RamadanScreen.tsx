@@ -8,7 +8,7 @@ import { selectPrayerDays } from '../../../state/prayer/selectors';
 import { Ornament } from '../../../ui/Ornament';
 import { Text } from '../../../ui/Text';
 import { ListAd } from '../../shared/ListAd';
-import { MissingTimes } from '../../shared/MissingTimes';
+import { MissingTimes } from '../../shared/prayer/MissingTimes';
 import { HeroScreen } from '../HeroScreen';
 import { useRegionDay } from '../useRegionDay';
 import { RamadanSummary } from './RamadanSummary';

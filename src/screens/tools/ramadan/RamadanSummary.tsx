@@ -4,8 +4,8 @@ import { type HijriMonth, listHijriMonthDates, toCivilDate } from '../../../doma
 import { formatHijriDate } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../../../ui/Text';
-import { TickingDigits } from '../../shared/TickingDigits';
-import { useDayOverview } from '../../shared/useDayOverview';
+import { TickingDigits } from '../../shared/prayer/TickingDigits';
+import { useDayOverview } from '../../shared/prayer/useDayOverview';
 import { Moon } from '../hijri/Moon';
 import { Medallion } from '../Medallion';
 import type { RegionDay } from '../useRegionDay';

@@ -10,7 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { useIsNarrowLayout } from '../../../ui/windowLayout';
-import { type TimesColumn, TimesTableHeader, TimesTableRow } from '../../shared/TimesTable';
+import { type TimesColumn, TimesTableHeader, TimesTableRow } from '../../shared/prayer/TimesTable';
 
 /** Earlier days start collapsed, so that today's row is on the first screen. */
 const VISIBLE_PAST_DAY_COUNT = 2;

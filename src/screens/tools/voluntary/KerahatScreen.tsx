@@ -3,7 +3,7 @@ import { getKerahatNarration } from '../../../content/voluntaryPrayers';
 import { formatRegionName } from '../../../i18n/prayerFormat';
 import { useFormat } from '../../../i18n/useFormat';
 import { Banner } from '../../../ui/Banner';
-import { MissingTimes } from '../../shared/MissingTimes';
+import { MissingTimes } from '../../shared/prayer/MissingTimes';
 import { HeroScreen } from '../HeroScreen';
 import { useRegionDay } from '../useRegionDay';
 import { KerahatSummary } from './KerahatSummary';

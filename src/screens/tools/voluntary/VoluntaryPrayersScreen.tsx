@@ -10,7 +10,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { useIsNarrowLayout } from '../../../ui/windowLayout';
 import type { ScreenProps } from '../../routes';
 import { ListAd } from '../../shared/ListAd';
-import { MissingTimes } from '../../shared/MissingTimes';
+import { MissingTimes } from '../../shared/prayer/MissingTimes';
 import { Badge } from '../Badge';
 import { HeroScreen } from '../HeroScreen';
 import { useRegionDay } from '../useRegionDay';

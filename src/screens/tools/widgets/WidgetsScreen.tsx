@@ -11,7 +11,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { StackScreen } from '../../../ui/StackScreen';
 import { StarNumber } from '../../../ui/Star';
 import { Text } from '../../../ui/Text';
-import { MissingTimes } from '../../shared/MissingTimes';
+import { MissingTimes } from '../../shared/prayer/MissingTimes';
 import { useNow } from '../../shared/useNow';
 import { DailyVersePreview, NextPrayerPreview, TodayTimesPreview } from './WidgetPreviews';
 
