@@ -1,10 +1,6 @@
 import { hasAdhanRecording } from '../../src/content/adhan';
-import {
-  createNotificationSeed,
-  getButton,
-  tapNotification,
-  waitForNotification,
-} from './support/notifications';
+import { getButton } from './support/controls';
+import { createNotificationSeed, tapNotification, waitForNotification } from './support/notifications';
 import { expect, test } from './support/test';
 
 const DHUHR = { id: 'prayer/2027-01-07/dhuhr' };

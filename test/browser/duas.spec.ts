@@ -1,16 +1,13 @@
 import { findDua } from '../../src/content/duas';
 import { createRecordTable } from '../support/seedData';
+import { getButtonContaining } from './support/controls';
 import { expect, test } from './support/test';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 test("a category leads to a text, and on to the counter with that text's target", async ({ page, app }) => {
   await app.launch('/duas');
-  await getButton(page, 'Salavâtlar').click();
-  await getButton(page, 'Salât-ı Tefrîciye').click();
-  await getButton(page, 'Say · hedef 4.444').click();
+  await getButtonContaining(page, 'Salavâtlar').click();
+  await getButtonContaining(page, 'Salât-ı Tefrîciye').click();
+  await getButtonContaining(page, 'Say · hedef 4.444').click();
   await expect(page.getByTestId('counter-target')).toHaveText('4.444');
 });
 
@@ -19,13 +16,13 @@ test('the text page keeps a target that the user has set', async ({ page, app })
   await page.getByTestId('counter-pad').click();
   await expect(page.getByTestId('counter-value')).toHaveText('1');
   await page.goto('/duas/salavat');
-  await getButton(page, 'Say · hedef 500').click();
+  await getButtonContaining(page, 'Say · hedef 500').click();
   await expect(page.getByTestId('counter-target')).toHaveText('500');
 });
 
 test('the start button of a sequence opens its first step', async ({ page, app }) => {
   await app.launch('/duas/category/tesbihat');
-  await getButton(page, 'Sırayla okumaya başla').click();
+  await getButtonContaining(page, 'Sırayla okumaya başla').click();
   await expect(page).toHaveURL('/sequence/tesbihat');
   await expect(page.getByTestId('counter-target')).toHaveText('3');
 });
@@ -33,21 +30,21 @@ test('the start button of a sequence opens its first step', async ({ page, app }
 test('search finds a dua typed in capitals without accents', async ({ page, app }) => {
   await app.launch('/duas');
   await page.getByTestId('dua-search').fill(' ISTIHARE ');
-  await getButton(page, 'İstihâre duası').click();
+  await getButtonContaining(page, 'İstihâre duası').click();
   await expect(page).toHaveURL('/duas/istihare-duasi');
 });
 
 test('search finds the Jawshan, which is not a dua', async ({ page, app }) => {
   await app.launch('/duas');
   await page.getByTestId('dua-search').fill('cevsen duasi');
-  await getButton(page.getByTestId('dua-results'), 'Cevşen-i Kebîr').click();
+  await getButtonContaining(page.getByTestId('dua-results'), 'Cevşen-i Kebîr').click();
   await expect(page).toHaveURL('/jawshan');
 });
 
 test('a favourite is listed after a relaunch', async ({ page, app }) => {
   await app.launch('/duas/borc-duasi');
-  await getButton(page, 'Favorilere ekle').click();
-  await expect(getButton(page, 'Favorilerden çıkar')).toBeVisible();
+  await getButtonContaining(page, 'Favorilere ekle').click();
+  await expect(getButtonContaining(page, 'Favorilerden çıkar')).toBeVisible();
   await page.goto('/duas');
   await page.getByRole('tab', { name: 'Favori' }).click();
   await expect(page.getByTestId('dua-row')).toContainText('Borçtan kurtulma duası');
@@ -56,9 +53,9 @@ test('a favourite is listed after a relaunch', async ({ page, app }) => {
 test('removing a favourite can be undone', async ({ page, app }) => {
   await app.launch('/duas', { slices: { duaFavorites: createRecordTable([{ id: 'telbiye', addedAt: 1 }]) } });
   await page.getByRole('tab', { name: 'Favori' }).click();
-  await getButton(page, 'Favorilerden çıkar').click();
+  await getButtonContaining(page, 'Favorilerden çıkar').click();
   await expect(page.getByText('Henüz favoriniz yok')).toBeVisible();
-  await getButton(page, 'Geri al').click();
+  await getButtonContaining(page, 'Geri al').click();
   await expect(page.getByTestId('dua-row')).toContainText('Telbiye');
 });
 
@@ -78,8 +75,8 @@ test("hiding the meaning hides the meaning's credit too", async ({ page, app }) 
 
 test('Back returns to the category after moving on to the next dua', async ({ page, app }) => {
   await app.launch('/duas/category/travel');
-  await getButton(page, 'Yolculuk duası').click();
-  await getButton(page.getByTestId('dua-page'), 'Araca binerken').click();
+  await getButtonContaining(page, 'Yolculuk duası').click();
+  await getButtonContaining(page.getByTestId('dua-page'), 'Araca binerken').click();
   await expect(page.getByRole('heading', { name: 'Araca binerken' })).toBeInViewport();
   await page.getByRole('button', { name: 'Geri', exact: true }).click();
   await expect(page.getByTestId('dua-page')).toHaveCount(0);
@@ -89,8 +86,8 @@ test('Back returns to the category after moving on to the next dua', async ({ pa
 test('a shared dua carries its text and its source', async ({ page, app }) => {
   const { arabic, source } = findDua('borc-duasi');
   await app.launch('/duas/borc-duasi');
-  await getButton(page, 'Paylaş').click();
-  await getButton(page, 'Metin').click();
+  await getButtonContaining(page, 'Paylaş').click();
+  await getButtonContaining(page, 'Metin').click();
   const { content } = await app.getDevValue('lastShared');
   expect(content).toContain(arabic);
   expect(content).toContain(source);
@@ -98,15 +95,15 @@ test('a shared dua carries its text and its source', async ({ page, app }) => {
 
 test('a dua opens in the goal editor', async ({ page, app }) => {
   await app.launch('/duas/borc-duasi');
-  await getButton(page, 'Hedef yap').click();
+  await getButtonContaining(page, 'Hedef yap').click();
   await expect(page).toHaveURL(/\/goal\?.*borc-duasi/);
 });
 
 test('a dua can be added to memorisation', async ({ page, app }) => {
   await app.launch('/duas/borc-duasi');
-  await getButton(page, 'Ezberle').click();
-  await getButton(page, 'Ezbere ekle').click();
-  await expect(getButton(page, 'Ezbere ekle')).toBeHidden();
+  await getButtonContaining(page, 'Ezberle').click();
+  await getButtonContaining(page, 'Ezbere ekle').click();
+  await expect(getButtonContaining(page, 'Ezbere ekle')).toBeHidden();
   await page.goto('/memorisation');
   await expect(page.getByTestId('memo-record-dua:borc-duasi')).toContainText('Borçtan kurtulma duası');
 });

@@ -1,9 +1,6 @@
 import { createMemoRecord, createMemoSeed } from '../support/memoSeed';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
 
 function launchReview(app, record) {
   return app.launch(`/memorisation/review/${record.id}`, createMemoSeed([record]));

@@ -2,6 +2,7 @@ import { createDiyanetSource } from '../../server/calendar/diyanet/source';
 import { startFakeDiyanet } from '../server/support/fakeDiyanet';
 import { BERLIN, createPrayerSlices } from '../support/prayerSeed';
 import { expect, test as apiTest } from './support/apiTest';
+import { pressButtonContaining } from './support/controls';
 
 const NOW = '2027-01-07T14:00:00+03:00';
 const FRESH_INSTALL = { settings: { onboardingComplete: false } };
@@ -17,10 +18,6 @@ const test = apiTest.extend({
   },
 });
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 /** Airplane mode. The preview's own files still load, as an installed app's do. */
 function disconnectApi(page, apiUrl) {
   return page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
@@ -34,7 +31,7 @@ test('acceptance 6: with a downloaded calendar, Home counts down in airplane mod
   await app.launch('/', { now: NOW, dev: { apiUrl } });
   await page.getByRole('button', { name: 'Konum seç', exact: true }).click();
   await page.getByRole('textbox').fill('uskudar');
-  await pressButton(page, 'Üsküdar');
+  await pressButtonContaining(page, 'Üsküdar');
   await expect(page.getByTestId('time-asr')).toContainText('16:30');
 
   await disconnectApi(page, apiUrl);
@@ -53,14 +50,14 @@ test('acceptance 10: when location is denied abroad, picking a listed city shows
 }) => {
   const dev = { apiUrl, locationPermission: 'denied', timeZone: 'Europe/Berlin' };
   await app.launch('/', { now: '2026-06-21T12:00+02:00', slices: FRESH_INSTALL, dev });
-  await pressButton(page, 'Devam');
+  await pressButtonContaining(page, 'Devam');
   await page.getByRole('radio', { name: 'Koyu' }).waitFor();
-  await pressButton(page, 'Devam');
-  await pressButton(page, 'Konumumu kullan');
+  await pressButtonContaining(page, 'Devam');
+  await pressButtonContaining(page, 'Konumumu kullan');
   await expect(page.getByRole('alert')).toContainText('Konum izni verilmedi');
-  await pressButton(page, 'Berlin');
-  await pressButton(page, 'Devam');
-  await pressButton(page, 'Vird’e başla');
+  await pressButtonContaining(page, 'Berlin');
+  await pressButtonContaining(page, 'Devam');
+  await pressButtonContaining(page, 'Vird’e başla');
 
   await expect(page.getByTestId('home-region')).toContainText('Berlin, Almanya');
   // Diyanet printed 03:10 and 22:57 for this day. The method is accurate to a minute.
@@ -88,7 +85,7 @@ test.describe('offline with no stored calendar', () => {
     page,
     app,
   }) => {
-    await pressButton(page, 'Şimdilik hesaplanan vakitleri kullan');
+    await pressButtonContaining(page, 'Şimdilik hesaplanan vakitleri kullan');
     await expect(page.getByTestId('time-asr')).toContainText('15:37');
     await expect(page.getByText('Hesaplanan vakitler')).toBeVisible();
 
@@ -103,14 +100,14 @@ test('prayer settings show how far the calendar reaches, and whose it is', async
   await app.launch('/prayer-settings', { now: NOW, slices: createPrayerSlices(), dev: { apiUrl } });
   await expect(page.getByText('30 Nisan 2027 tarihine kadar hazır')).toBeVisible();
   await expect(page.getByText('İstanbul merkezinin takvimi kullanılır')).toBeVisible();
-  await pressButton(page, 'Şimdi güncelle');
+  await pressButtonContaining(page, 'Şimdi güncelle');
   await expect(page.getByText('31 Aralık 2027 tarihine kadar hazır')).toBeVisible();
 });
 
 test('choosing a method changes the times', async ({ page, app }) => {
   await app.launch('/prayer-settings', { now: NOW, slices: createPrayerSlices({ region: BERLIN }) });
   const diyanetImsak = await page.getByTestId('time-imsak').textContent();
-  await pressButton(page, 'Hesaplama yöntemi');
+  await pressButtonContaining(page, 'Hesaplama yöntemi');
   await page.getByRole('radio', { name: 'Kuzey Amerika' }).click();
   await expect(page.getByTestId('time-imsak')).not.toHaveText(diyanetImsak);
 });
@@ -119,7 +116,7 @@ test('one tap finds a place abroad without any request to the server', async ({ 
   const requestUrls = [];
   page.on('request', (request) => requestUrls.push(request.url()));
   await app.launch('/region', { now: NOW, dev: { apiUrl, position: { lat: 50.94, lon: 6.96 } } });
-  await pressButton(page, 'Konumumu kullan');
+  await pressButtonContaining(page, 'Konumumu kullan');
   await expect(page.getByTestId('home-region')).toContainText('Köln çevresi');
   await expect(page.getByTestId('countdown')).toBeVisible();
   expect(requestUrls.filter((url) => url.startsWith(apiUrl))).toEqual([]);
@@ -127,15 +124,15 @@ test('one tap finds a place abroad without any request to the server', async ({ 
 
 test('a location timeout opens the world cities', async ({ page, app }) => {
   await app.launch('/region', { dev: { positionStatus: 'timeout' } });
-  await pressButton(page, 'Konumumu kullan');
+  await pressButtonContaining(page, 'Konumumu kullan');
   await expect(page.getByRole('alert')).toContainText('zamanında bulunamadı');
   await expect(page.getByRole('button', { name: 'Mekke' })).toBeVisible();
 });
 
 test('picking a province and then a district returns to Home', async ({ page, app }) => {
   await app.launch('/region');
-  await pressButton(page, 'Ankara');
-  await pressButton(page, 'Beypazarı');
+  await pressButtonContaining(page, 'Ankara');
+  await pressButtonContaining(page, 'Beypazarı');
   await expect(page.getByTestId('home-region')).toContainText('Beypazarı, Ankara');
 });
 
@@ -156,17 +153,17 @@ test('onboarding applies the chosen language, and its other steps can be skipped
 }) => {
   await app.launch('/', { slices: FRESH_INSTALL });
   await page.getByRole('radio', { name: 'العربية' }).click();
-  await pressButton(page, 'متابعة');
+  await pressButtonContaining(page, 'متابعة');
   await page.getByRole('heading', { name: 'اختر المظهر الذي يناسبك' }).waitFor();
-  await pressButton(page, 'متابعة');
-  await pressButton(page, 'ليس الآن');
-  await pressButton(page, 'ابدأ وردك');
+  await pressButtonContaining(page, 'متابعة');
+  await pressButtonContaining(page, 'ليس الآن');
+  await pressButtonContaining(page, 'ابدأ وردك');
   await expect(page.getByText('اختر موقعك لعرض المواقيت')).toBeVisible();
 });
 
 test('skipped onboarding does not return at the next launch', async ({ page, app }) => {
   await app.launch('/', { slices: FRESH_INSTALL });
-  await pressButton(page, 'Tümünü atla');
+  await pressButtonContaining(page, 'Tümünü atla');
   await expect(page.getByTestId('daily-verse')).toBeVisible();
   await page.goto('/');
   await expect(page.getByTestId('daily-verse')).toBeVisible();

@@ -1,4 +1,5 @@
 import { getVerse, getVerseMeaning, listEditions } from '../../src/content/quran';
+import { pressButtonContaining } from './support/controls';
 import { expect, test } from './support/test';
 import {
   expectVerseAtTop,
@@ -11,10 +12,8 @@ import {
 const DEFAULT_EDITION_NAME = listEditions().includes('elmalili') ? 'Elmalılı' : 'Rowwad';
 const AYAT_AL_KURSI = getVerse({ surah: 2, ayah: 255 });
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
 async function submitAyah(page, text) {
-  await pressButton(page, 'ayete git');
+  await pressButtonContaining(page, 'ayete git');
   await page.getByRole('textbox', { name: 'Ayete git' }).fill(text);
   await page.keyboard.press('Enter');
 }
@@ -60,12 +59,12 @@ test.describe('opened at 2:255', () => {
   test('layer and size changes keep the verse', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Arapça' }).click();
     await expectVerseAtTop(page, '2:255');
-    await pressButton(page, 'Yazıyı büyüt');
+    await pressButtonContaining(page, 'Yazıyı büyüt');
     await expectVerseAtTop(page, '2:255');
   });
 
   test('the counter opens for the surah, and going back keeps the verse', async ({ page }) => {
-    await pressButton(page, 'Bu sûreyi say');
+    await pressButtonContaining(page, 'Bu sûreyi say');
     await expect(page).toHaveURL('/counter/surah/2');
     await expect(page.getByTestId('counter-text')).toContainText('Elif lâm mîm');
     await page.getByRole('button', { name: 'Geri', exact: true }).click();
@@ -104,7 +103,7 @@ test.describe('opened at 2:255', () => {
   ]) {
     test(`the verse is shared as ${kind}`, async ({ app, page }) => {
       await getVerseItem(page, '2:255').getByLabel('Ayeti paylaş').click();
-      await pressButton(page, buttonName);
+      await pressButtonContaining(page, buttonName);
       await expect
         .poll(() => app.getDevValue('lastShared'))
         .toEqual({ kind, content: expect.stringContaining(expectedContent) });
@@ -128,7 +127,7 @@ test('a substituted meaning names its edition', async ({ app, page }) => {
 test('the last verse reaches the top and leads to the next surah', async ({ app, page }) => {
   await app.launch('/quran/36?ayah=83');
   await expectVerseAtTop(page, '36:83');
-  await pressButton(page, 'Sonraki sûre');
+  await pressButtonContaining(page, 'Sonraki sûre');
   await expectVerseAtTop(page, '37:1');
 });
 
@@ -152,12 +151,12 @@ for (const [surah, expectedCount] of [
 
 test('a virtue shows its grade, source and note', async ({ app, page }) => {
   await app.launch('/quran/11');
-  await pressButton(page, 'Fazilet');
+  await pressButtonContaining(page, 'Fazilet');
   await expect(page.getByTestId('virtue')).toContainText(/Zayıf.*no\. 3297.*ihtiyatlı/);
 });
 
 test('a surah without a virtue says so', async ({ app, page }) => {
   await app.launch('/quran/105');
-  await pressButton(page, 'Fazilet');
+  await pressButtonContaining(page, 'Fazilet');
   await expect(page.getByRole('dialog')).toContainText('bir rivayete yer verilmedi');
 });

@@ -1,10 +1,6 @@
 import { createReminder, FRIDAY_REMINDER, MONDAY_ROUTINE } from '../support/reminderSeed';
-import {
-  createNotificationSeed,
-  getButton,
-  tapNotification,
-  waitForNotification,
-} from './support/notifications';
+import { getButton } from './support/controls';
+import { createNotificationSeed, tapNotification, waitForNotification } from './support/notifications';
 import { expect, test } from './support/test';
 
 const ROUTINE_FIELDS = { title: MONDAY_ROUTINE.title };

@@ -1,5 +1,6 @@
 import { addSubscription, createMemoRecord, createMemoSeed, NOW } from '../support/memoSeed';
 import { createTally } from '../support/seedData';
+import { pressButtonContaining } from './support/controls';
 import { expect, test } from './support/test';
 
 const THREE_RECORDS = ['112', '113', '114'].map((ref) => createMemoRecord('surah', ref));
@@ -12,32 +13,28 @@ function getPaywall(page) {
   return page.getByRole('dialog', { name: 'Vird Plus' });
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 test('acceptance 7: in the free tier with 3 memorisation records, adding a 4th opens the paywall', async ({
   page,
   app,
 }) => {
   await app.launch('/memorisation', createMemoSeed(THREE_RECORDS));
-  await pressButton(page, 'Ezber ekle');
-  await pressButton(page, 'Fâtiha Sûresi');
-  await pressButton(page, 'Ezbere ekle');
+  await pressButtonContaining(page, 'Ezber ekle');
+  await pressButtonContaining(page, 'Fâtiha Sûresi');
+  await pressButtonContaining(page, 'Ezbere ekle');
   await expect(getPaywall(page)).toContainText('3 etkin ezber sınırına ulaştınız');
-  await pressButton(page, 'Şimdi değil');
+  await pressButtonContaining(page, 'Şimdi değil');
   await page.goto('/memorisation');
   await expect(page.getByTestId(/^memo-record-/)).toHaveCount(3);
 });
 
 test('a purchase adds the custom text that the paywall interrupted', async ({ page, app }) => {
   await app.launch('/memorisation', createMemoSeed(THREE_RECORDS));
-  await pressButton(page, 'Ezber ekle');
-  await pressButton(page, 'Kendi metnimi yaz');
+  await pressButtonContaining(page, 'Ezber ekle');
+  await pressButtonContaining(page, 'Kendi metnimi yaz');
   await page.getByRole('textbox', { name: 'Başlık' }).fill('Yunus’tan');
   await page.getByRole('textbox', { name: 'Metin' }).fill('İlim ilim bilmektir');
-  await pressButton(page, 'Ezbere ekle');
-  await pressButton(page, 'Abone ol');
+  await pressButtonContaining(page, 'Ezbere ekle');
+  await pressButtonContaining(page, 'Abone ol');
   await expect(page.getByRole('button', { name: 'Yunus’tan Seviye 0' })).toBeVisible();
 });
 
@@ -46,9 +43,9 @@ test('resuming a paused record at the limit needs a purchase', async ({ page, ap
     '/memorisation',
     createMemoSeed([...THREE_RECORDS, createMemoRecord('juz', '30', { active: false })]),
   );
-  await pressButton(page, '30. Cüz: seçenekler');
-  await pressButton(page, 'Ezbere devam et');
-  await pressButton(page, 'Abone ol');
+  await pressButtonContaining(page, '30. Cüz: seçenekler');
+  await pressButtonContaining(page, 'Ezbere devam et');
+  await pressButtonContaining(page, 'Abone ol');
   await expect(page.getByTestId('memo-record-juz:30')).toContainText('bugün');
 });
 
@@ -57,17 +54,17 @@ test('pausing a record makes room for another', async ({ page, app }) => {
     '/memorisation',
     createMemoSeed([...THREE_RECORDS, createMemoRecord('juz', '30', { active: false })]),
   );
-  await pressButton(page, 'İhlâs Sûresi: seçenekler');
-  await pressButton(page.getByRole('dialog'), 'Ara ver');
-  await pressButton(page, '30. Cüz: seçenekler');
-  await pressButton(page, 'Ezbere devam et');
+  await pressButtonContaining(page, 'İhlâs Sûresi: seçenekler');
+  await pressButtonContaining(page.getByRole('dialog'), 'Ara ver');
+  await pressButtonContaining(page, '30. Cüz: seçenekler');
+  await pressButtonContaining(page, 'Ezbere devam et');
   await expect(page.getByTestId('memo-record-juz:30')).toContainText('bugün');
 });
 
 test('adding from a dua page at the limit opens the paywall', async ({ page, app }) => {
   await app.launch('/duas/rabbena-atina', createMemoSeed(THREE_RECORDS));
-  await pressButton(page, /ezber/i);
-  await pressButton(page, 'Ezbere ekle');
+  await pressButtonContaining(page, /ezber/i);
+  await pressButtonContaining(page, 'Ezbere ekle');
   await expect(getPaywall(page)).toBeVisible();
 });
 
@@ -77,17 +74,17 @@ for (const [storeStatus, expectedMessage] of [
 ]) {
   test(`the user stays free and sees an error when the store is ${storeStatus}`, async ({ page, app }) => {
     await app.launch('/statistics', { dev: { storeStatus } });
-    await pressButton(page, 'Vird Plus’a geç');
-    await pressButton(page, 'Abone ol');
+    await pressButtonContaining(page, 'Vird Plus’a geç');
+    await pressButtonContaining(page, 'Abone ol');
     await expect(getPaywall(page).getByRole('alert')).toContainText(expectedMessage);
-    await pressButton(page, 'Şimdi değil');
+    await pressButtonContaining(page, 'Şimdi değil');
     await expect(page.getByRole('button', { name: 'Vird Plus’a geç' })).toBeVisible();
   });
 }
 
 test('restoring without a subscription says that none was found', async ({ page, app }) => {
   await app.launch('/plus');
-  await pressButton(page, 'Satın alımları geri yükle');
+  await pressButtonContaining(page, 'Satın alımları geri yükle');
   await expect(page.getByRole('alert')).toContainText('etkin bir abonelik bulunamadı');
 });
 
@@ -128,17 +125,17 @@ test('no ad appears on the counter or with a recited text', async ({ page, app }
 test("the statistics show a past year's total and daily counts", async ({ page, app }) => {
   await app.launch('/statistics', addSubscription({ now: NOW, tallies: TALLIES }));
   await expect(page.getByTestId('year-total')).toHaveText('33');
-  await pressButton(page, 'Önceki yıl');
+  await pressButtonContaining(page, 'Önceki yıl');
   await expect(page.getByTestId('statistics-year')).toHaveText('2024');
   await expect(page.getByTestId('year-total')).toHaveText('4.444');
-  await pressButton(page, 'Mart');
+  await pressButtonContaining(page, 'Mart');
   await expect(page.getByRole('img', { name: '11 Mart: 4.444' })).toBeVisible();
 });
 
 test('the annual summary is shared as a picture', async ({ page, app }) => {
   await app.launch('/statistics', addSubscription({ now: NOW, tallies: TALLIES }));
-  await pressButton(page, 'Yıllık özeti paylaş');
-  await pressButton(page.getByRole('dialog'), 'Paylaş');
+  await pressButtonContaining(page, 'Yıllık özeti paylaş');
+  await pressButtonContaining(page.getByRole('dialog'), 'Paylaş');
   await expect
     .poll(() => app.getDevValue('lastShared'))
     .toEqual({ kind: 'image', content: expect.stringMatching(/^data:image\/png/) });

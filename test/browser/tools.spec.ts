@@ -1,12 +1,11 @@
 import { getTimes } from '../../src/domain/prayer/getTimes';
 import { BERLIN, createPrayerSlices, USKUDAR } from '../support/prayerSeed';
 import { createRecordTable } from '../support/seedData';
+import { getButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const NOW = '2027-01-07T11:00:00+03:00';
 const SEED_DATA = { now: NOW, slices: createPrayerSlices() };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test.describe('qada', () => {
   async function fillDate(page, title, [day, month, year]) {

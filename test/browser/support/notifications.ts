@@ -26,5 +26,3 @@ export async function tapNotification({ page, app }, fields, { isColdStart = fal
     app.setDevValue('notificationTap', { id, isColdStart }),
   ]);
 }
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
