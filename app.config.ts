@@ -9,6 +9,7 @@ import { widgetPlugins } from './widgets.config';
 const APP_ID = 'app.vird.mobile';
 const ACCENT_COLOR = '#007C7E';
 const ADHAN_SOUND_PATH = './assets/content/adhan/adhan_short.wav';
+const NATIVE_SOUND_DIRECTORIES = { android: 'app/src/main/res/raw', ios: 'Vird' };
 
 // The share sheet's "Save Image" action terminates an app that has no photo library description.
 const IOS_STRINGS = {
@@ -41,10 +42,22 @@ function getApiUrl(): string {
   return apiUrl;
 }
 
+/** A native project that was generated before the content has no adhan notification sound. */
+function requireNativeAdhanSound(): void {
+  for (const [platform, soundDirectory] of Object.entries(NATIVE_SOUND_DIRECTORIES)) {
+    const projectDirectory = path.join(__dirname, platform);
+    const soundPath = path.join(projectDirectory, soundDirectory, path.basename(ADHAN_SOUND_PATH));
+    if (existsSync(projectDirectory) && !existsSync(soundPath)) {
+      throw new Error(`${soundPath} is missing. Run "npx expo prebuild --clean" and build again.`);
+    }
+  }
+}
+
 /** Xcode and Gradle bundle a store build through `expo export:embed`. It must not ship fallback content. */
 function requireReleaseContent(): void {
   if (process.env.NODE_ENV === 'production' && process.argv.includes('export:embed')) {
     execSync('npm run --silent content -- --release', { cwd: __dirname, stdio: 'inherit' });
+    requireNativeAdhanSound();
   }
 }
 
