@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors, useTheme } from './theme/context';
 import { FONTS, RADIUS } from './theme/tokens';
+import { useAndroidBack } from './useAndroidBack';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -115,6 +116,9 @@ interface SearchFieldProps extends Pick<
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation('common');
+  const hasQuery = inputProps.value !== '';
+  const clearQuery = () => inputProps.onChangeText('');
+  useAndroidBack(hasQuery, clearQuery);
   return (
     <InputBox
       {...inputProps}
@@ -130,16 +134,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
           <Icon name="magnify" />
         </View>
       }
-      trailing={
-        inputProps.value !== '' && (
-          <Button
-            iconOnly
-            icon="close"
-            label={t('clearSearch')}
-            onPress={() => inputProps.onChangeText('')}
-          />
-        )
-      }
+      trailing={hasQuery && <Button iconOnly icon="close" label={t('clearSearch')} onPress={clearQuery} />}
     />
   );
 }
