@@ -6,7 +6,9 @@ import sirv from 'sirv';
 
 /** Serves dist/preview on a free loopback port. */
 export async function startPreviewServer(): Promise<{ url: string; close(): void }> {
-  const server = createServer(sirv(path.resolve(__dirname, '../../dist/preview'), { single: true }));
+  const server = createServer(
+    sirv(path.resolve(__dirname, '../../dist/preview'), { single: true, maxAge: 3600 }),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

@@ -4,7 +4,7 @@ const EDGE_WIDTH = 24;
 const MAX_EDGE_SLIDE = 32;
 const MAX_SCROLL_AREA_SLIDE = 10;
 const TREMOR_INTERVAL_MS = 250;
-const REST_RANGE_MS = { min: 3000, max: 15_000 };
+const IDLE_TIMEOUT_RANGE_MS = { min: 3000, max: 15_000 };
 
 interface PadTouch {
   id: number;
@@ -56,9 +56,9 @@ export function isTremor(intervalMs: number): boolean {
   return intervalMs >= 0 && intervalMs < TREMOR_INTERVAL_MS;
 }
 
-/** How long without a touch means that the hand has rested, for a user whose last two were `intervalMs` apart. */
-export function getRestDuration(intervalMs: number): number {
+/** The time without a touch after which the user has stopped, if the last two touches were `intervalMs` apart. */
+export function getIdleTimeout(intervalMs: number): number {
   // A longer interval was a break rather than the user's pace.
-  const paceMs = intervalMs < REST_RANGE_MS.max ? intervalMs : 0;
-  return clamp(paceMs * 2, REST_RANGE_MS.min, REST_RANGE_MS.max);
+  const paceMs = intervalMs < IDLE_TIMEOUT_RANGE_MS.max ? intervalMs : 0;
+  return clamp(paceMs * 2, IDLE_TIMEOUT_RANGE_MS.min, IDLE_TIMEOUT_RANGE_MS.max);
 }

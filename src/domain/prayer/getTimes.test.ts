@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 
 import { addDays, listDates, MS_PER_MINUTE } from '../dates';
-import { getTimes } from './getTimes';
+import { getTimes } from '.';
 import { getDayTimestamps } from './timeline';
 import { ASR_RULES, METHOD_IDS, TIME_NAMES } from './types';
 

@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getRestDuration } from '../../domain/counter/touches';
+import { getIdleTimeout } from '../../domain/counter/touches';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/Button';
 import { InlineDialog } from '../../ui/Dialog';
-import { Icon } from '../../ui/Icon';
-import { Star } from '../../ui/Star';
+import { DialogEmblem } from '../../ui/DialogEmblem';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/context';
 import type { TouchTiming } from './useCounting';
 
 export interface Completion {
   summary: ReactNode;
-  actionLabel: string;
-  onAction(): void;
+  /** Absent where counting cannot go past the target. */
+  onContinue?(): void;
 }
 
 interface CompletionDialogProps extends Completion {
@@ -25,38 +23,36 @@ interface CompletionDialogProps extends Completion {
   onUndo?(): void;
 }
 
-/** The buttons stay disabled until the hand has rested, so that taps made with closed eyes press nothing. */
+/** The buttons stay disabled until an idle timeout passes, so that taps made with closed eyes press nothing. */
 export function CompletionDialog({
   summary,
-  actionLabel,
-  onAction,
+  onContinue,
   getLastTouch,
   onReset,
   onUndo,
 }: CompletionDialogProps) {
   const { t } = useTranslation('counter');
   const { clock } = useServices();
-  const { palette } = useTheme();
   const navigation = useNavigation();
-  const [unrestedTouch, setUnrestedTouch] = useState(getLastTouch);
-  const disabled = unrestedTouch !== null;
+  const [recentTouch, setRecentTouch] = useState(getLastTouch);
+  const disabled = recentTouch !== null;
 
   useEffect(() => {
-    if (!unrestedTouch) return;
-    const timeout = setTimeout(() => setUnrestedTouch(null), getRestDuration(unrestedTouch.intervalMs));
+    if (!recentTouch) return;
+    const timeout = setTimeout(() => setRecentTouch(null), getIdleTimeout(recentTouch.intervalMs));
     return () => clearTimeout(timeout);
-  }, [unrestedTouch]);
+  }, [recentTouch]);
 
-  function extendRest(): void {
+  function restartIdleTimeout(): void {
     const timestamp = clock.now();
-    setUnrestedTouch((previous) => previous && { timestamp, intervalMs: timestamp - previous.timestamp });
+    setRecentTouch((previous) => previous && { timestamp, intervalMs: timestamp - previous.timestamp });
   }
 
   return (
     <InlineDialog
       title={t('completion.title')}
       ignoresBackdrop
-      onAnyTouch={extendRest}
+      onAnyTouch={restartIdleTimeout}
       onClose={navigation.goBack}
       actions={[
         <Button
@@ -66,7 +62,12 @@ export function CompletionDialog({
           disabled={disabled}
           onPress={onReset}
         />,
-        <Button key="action" label={actionLabel} disabled={disabled} onPress={onAction} />,
+        <Button
+          key="action"
+          label={t(onContinue ? 'completion.continue' : 'sequence.finish')}
+          disabled={disabled}
+          onPress={onContinue ?? navigation.goBack}
+        />,
       ]}
       footer={
         <View style={styles.footer}>
@@ -85,22 +86,20 @@ export function CompletionDialog({
                   onPress={onUndo}
                 />
               )}
-              <Button
-                variant="plain"
-                icon="close"
-                label={t('completion.leave')}
-                onPress={navigation.goBack}
-              />
+              {onContinue && (
+                <Button
+                  variant="plain"
+                  icon="close"
+                  label={t('completion.leave')}
+                  onPress={navigation.goBack}
+                />
+              )}
             </>
           )}
         </View>
       }
     >
-      <View style={styles.emblem}>
-        <Star size={92} stroke={palette.bead}>
-          <Icon name="check" size={40} color={palette.onAccent} />
-        </Star>
-      </View>
+      <DialogEmblem icon="check" />
       {summary}
     </InlineDialog>
   );
@@ -120,7 +119,6 @@ export function CompletionSummary({ title, detail }: { title: string; detail: st
 }
 
 const styles = StyleSheet.create({
-  emblem: { alignItems: 'center' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

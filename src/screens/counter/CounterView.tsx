@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Run } from '../../domain/counter/tally';
 import { compactJournal } from '../../state/counter/history';
@@ -9,8 +9,8 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { settingsChanged } from '../../state/settings';
 import type { AppThunk, Undo } from '../../state/types';
 import { Button } from '../../ui/Button';
-import { COMPACT_WINDOW_HEIGHT } from '../../ui/theme/tokens';
 import { TopBar } from '../../ui/TopBar';
+import { useIsShortWindow } from '../../ui/windowLayout';
 import { useKeepAwake } from '../shared/useKeepAwake';
 import { BlackScreen, type BlackScreenMode } from './BlackScreen';
 import { type Completion, CompletionDialog } from './CompletionDialog';
@@ -19,7 +19,7 @@ import { CounterPad } from './CounterPad';
 import { OptionsDialog } from './OptionsDialog';
 import { ResetDialog } from './ResetDialog';
 import { useCounting } from './useCounting';
-import type { UndoStack } from './useUndoStack';
+import type { UndoStack } from '../shared/useUndoStack';
 import { useVolumeKeys } from './useVolumeKeys';
 
 interface CounterViewProps {
@@ -46,7 +46,7 @@ export function CounterView(props: CounterViewProps) {
   const { t } = useTranslation('counter');
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const volumeCount = useAppSelector((state) => state.settings.volumeCount);
   const [overlay, setOverlay] = useState<'options' | 'reset' | BlackScreenMode | null>(null);
   const { countOne, getLastTouch } = useCounting(props.increment, undoStack);

@@ -26,7 +26,7 @@ import { TargetDialog } from './TargetDialog';
 import { useDailyReset } from './useDailyReset';
 import { useLinkTarget } from './useLinkTarget';
 import { useResumePath } from './useResumePath';
-import { useUndoStack } from './useUndoStack';
+import { useUndoStack } from '../shared/useUndoStack';
 
 /** One dhikr's own counter. */
 export function DhikrCounter({ dhikr, linkTarget }: { dhikr: Dhikr; linkTarget?: string }) {
@@ -86,8 +86,7 @@ export function DhikrCounter({ dhikr, linkTarget }: { dhikr: Dhikr; linkTarget?:
           isStopped
             ? {
                 summary: <DhikrCompletionSummary run={run} title={title} />,
-                actionLabel: t('completion.continue'),
-                onAction: () => dispatch(continueCounter(dhikr)),
+                onContinue: () => dispatch(continueCounter(dhikr)),
               }
             : null
         }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,7 @@ import { CounterBackground } from './CounterBackground';
 import { CounterView } from './CounterView';
 import { StepBar } from './StepBar';
 import { useResumePath } from './useResumePath';
-import { useUndoStack } from './useUndoStack';
+import { useUndoStack } from '../shared/useUndoStack';
 
 interface SequenceCounterProps {
   title: string;
@@ -47,7 +46,6 @@ function SequenceSteps({ title, sequence, resumePath }: SequenceCounterProps) {
   const { t } = useTranslation('counter');
   const { language } = useFormat();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const runs = useAppSelector((state) => selectSequenceRuns(state, sequence));
   const stepIndex = useAppSelector((state) => selectStepIndex(state, sequence));
   const { undoStack, canUndo } = useUndoStack();
@@ -97,8 +95,6 @@ function SequenceSteps({ title, sequence, resumePath }: SequenceCounterProps) {
         isDone
           ? {
               summary: <CompletionSummary title={title} detail={t('sequence.done')} />,
-              actionLabel: t('sequence.finish'),
-              onAction: navigation.goBack,
             }
           : null
       }

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { createTouchTracker } from '../../domain/counter/touches';
-import { MAX_COLUMN_WIDTH } from '../../ui/theme/tokens';
+import { useColumnWidth } from '../../ui/windowLayout';
 
 interface TapAreaProps {
   scrollAreaHeight?: number;
@@ -12,7 +12,7 @@ interface TapAreaProps {
 
 /** Calls `onCount` once for every finger that lands. */
 export function TapArea({ scrollAreaHeight = 0, onCount, children }: TapAreaProps) {
-  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const width = useColumnWidth();
   const [tracker] = useState(createTouchTracker);
 
   // Gesture.Tap drops a held finger and about half of two-thumb taps.

@@ -7,7 +7,7 @@ import type { Feedback } from '../../services/types';
 import type { CountResult } from '../../state/counter/runActions';
 import { useAppStore } from '../../state/hooks';
 import type { AppThunk } from '../../state/types';
-import type { UndoStack } from './useUndoStack';
+import type { UndoStack } from '../shared/useUndoStack';
 
 export interface TouchTiming {
   timestamp: number;

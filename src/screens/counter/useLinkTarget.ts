@@ -9,7 +9,7 @@ import { openCounterWithTarget } from '../../state/counter/counterActions';
 import { useAppDispatch } from '../../state/hooks';
 import { showToast } from '../../ui/toast';
 import type { ScreenProps } from '../routes';
-import type { UndoStack } from './useUndoStack';
+import type { UndoStack } from '../shared/useUndoStack';
 
 /** Applies the route's `target` once. An invalid one leaves the counter as it was, and says why. */
 export function useLinkTarget(

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { updateQada } from '../../../state/tools/qadaActions';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/Card';
-import { useUndoStack } from '../../counter/useUndoStack';
+import { useUndoStack } from '../../shared/useUndoStack';
 import type { ScreenProps } from '../../routes';
 import { HeroScreen } from '../HeroScreen';
 import { QadaEditDialog } from './QadaEditDialog';

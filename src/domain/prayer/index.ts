@@ -1,0 +1,1 @@
+export { getTimes } from './getTimes';
