@@ -2,10 +2,16 @@ import { listDates } from '../domain/dates';
 import { getDailyVerse } from './dailyVerse';
 import { getVerse, getVerseMeaning } from './quran';
 
-const verses = [...new Set(listDates('2027-01-01', 365).map(getDailyVerse))];
+const EDITIONS = ['elmalili', 'rowwad'];
+
+function listVerses(edition) {
+  return [...new Set(listDates('2027-01-01', 365).map((date) => getDailyVerse(date, edition)))];
+}
+
+const verses = EDITIONS.flatMap(listVerses);
 
 test('repeats no verse within 120 days', () => {
-  const references = listDates('2027-11-01', 120).map((date) => getDailyVerse(date).reference.tr);
+  const references = listDates('2027-11-01', 120).map((date) => getDailyVerse(date, 'elmalili').reference.tr);
   expect(new Set(references).size).toBe(120);
 });
 
@@ -15,10 +21,11 @@ test("has the reader's Arabic text, without a hizb mark", () => {
   }
 });
 
-test("has the reader's default meaning and edition", () => {
-  for (const { surah, ayah, meaning, edition } of verses) {
-    const expected = getVerseMeaning(getVerse({ surah, ayah }), 'elmalili');
-    expect({ text: meaning, edition, fromAyah: ayah, toAyah: ayah }).toEqual(expected);
+test.each(EDITIONS)("has the reader's meaning for %s, with a capital first letter", (preferredEdition) => {
+  for (const { surah, ayah, meaning, edition } of listVerses(preferredEdition)) {
+    const expected = getVerseMeaning(getVerse({ surah, ayah }), preferredEdition);
+    const text = expected.text[0].toLocaleUpperCase('tr') + expected.text.slice(1);
+    expect({ text: meaning, edition, fromAyah: ayah, toAyah: ayah }).toEqual({ ...expected, text });
   }
 });
 

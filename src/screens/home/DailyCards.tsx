@@ -33,7 +33,8 @@ const VerseCard = memo(function VerseCard({ date }: { date: IsoDate }) {
   const { t } = useTranslation(['prayer', 'quran']);
   const { language } = useFormat();
   const navigation = useNavigation();
-  const { surah, ayah, arabic, meaning, edition, reference } = getDailyVerse(date);
+  const preferredEdition = useAppSelector((state) => state.settings.meaningEdition);
+  const { surah, ayah, arabic, meaning, edition, reference } = getDailyVerse(date, preferredEdition);
   const text = {
     title: t('home.verse.title'),
     passages: [{ arabic, ayah }],

@@ -10,7 +10,7 @@ import { dailyAlerts } from './records';
 import { syncNotifications } from './scheduler';
 
 const DAY = { date: '2027-01-07', dhuhr: '13:15' };
-const content = createContentProvider('tr', USKUDAR);
+const content = createContentProvider({ language: 'tr', meaningEdition: 'rowwad' }, USKUDAR);
 
 test('a prayer notification names the place and opens that prayer’s tesbihat', () => {
   expect(content.getPrayerContent(getDefaultPrayerAlert('dhuhr'), DAY)).toEqual({
@@ -26,7 +26,7 @@ test.each([
   ['ar', -2, 'صلاة الظهر بعد دقيقتين'],
 ])('in %s, an offset of %i does not claim that the time has come', (language, offsetMinutes, expected) => {
   const alert = { ...getDefaultPrayerAlert('dhuhr'), offsetMinutes };
-  expect(createContentProvider(language, USKUDAR).getPrayerContent(alert, DAY).title).toBe(expected);
+  expect(createContentProvider({ language }, USKUDAR).getPrayerContent(alert, DAY).title).toBe(expected);
 });
 
 test('the morning prayer’s before-end reminder names sunrise', () => {
@@ -45,7 +45,7 @@ test.each([
 });
 
 test.each([
-  ['verse', getDailyVerse],
+  ['verse', (date) => getDailyVerse(date, 'elmalili')],
   ['hadith', getDailyHadith],
 ])('each day’s %s notification has that day’s text', async (id, getDailyText) => {
   const { store, scheduler } = await createNotificationFixture();
@@ -57,4 +57,9 @@ test.each([
       trigger: { timestamp: Date.parse(`${date}T09:00+03:00`) },
     })),
   );
+});
+
+test('the verse notification shows and credits the chosen edition', () => {
+  const { meaning } = getDailyVerse(DAY.date, 'rowwad');
+  expect(content.getDailyContent('verse', DAY.date).body).toBe(`${meaning}\nMeal: Rowwad Tercüme Merkezi`);
 });

@@ -3,11 +3,11 @@ import { getDailyHadith } from '../../content/dailyHadith';
 import { getDailyVerse } from '../../content/dailyVerse';
 import { getDhikr } from '../../content/dhikr';
 import { type DhikrRef, splitDhikrId } from '../../domain/counter/dhikrId';
-import type { Language } from '../../domain/language';
 import type { ContentProvider } from '../../domain/notifications/candidates';
 import type { PrayerAlertFields } from '../../domain/notifications/records';
 import { getRoutinePath } from '../../domain/notifications/reminderRules';
 import type { NamedRegion } from '../../domain/regions/types';
+import type { Settings } from '../../domain/settings';
 import { i18n } from '../../i18n';
 import { FORMATTERS } from '../../i18n/format';
 import { formatRegionName } from '../../i18n/prayerFormat';
@@ -22,7 +22,10 @@ function getItemPath({ dhikrId, label }: DhikrRef): string {
   return `${prefix}/${encodeURIComponent(refType === 'free' ? label : refId)}`;
 }
 
-export function createContentProvider(language: Language, region: NamedRegion | null): ContentProvider {
+export function createContentProvider(
+  { language, meaningEdition }: Pick<Settings, 'language' | 'meaningEdition'>,
+  region: NamedRegion | null,
+): ContentProvider {
   const t = i18n.getFixedT(language, ['notifications', 'prayer', 'quran']);
   const { formatTime, joinDetails } = FORMATTERS[language];
   const regionName = region && formatRegionName(region, language);
@@ -61,7 +64,7 @@ export function createContentProvider(language: Language, region: NamedRegion | 
           path: HOME_PATH,
         };
       }
-      const verse = getDailyVerse(date);
+      const verse = getDailyVerse(date, meaningEdition);
       const credit = t('quran:meaningCredit', { edition: t(`quran:editions.${verse.edition}`) });
       return {
         title: joinDetails(t('daily.verse'), verse.reference[language]),

@@ -22,6 +22,6 @@ export function selectPlanInput(state: RootState, now: number, deviceTimeZone: s
     prayerAlerts: selectPrayerAlerts(state),
     dailyAlerts: selectDailyAlerts(state),
     reminders: selectReminders(state),
-    content: createContentProvider(state.settings.language, region),
+    content: createContentProvider(state.settings, region),
   };
 }

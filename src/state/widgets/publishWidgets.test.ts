@@ -30,6 +30,7 @@ test.each([
   ['language', settingsChanged({ language: 'ar' })],
   ['theme', settingsChanged({ theme: 'dark' })],
   ['accent', settingsChanged({ accent: 'rust' })],
+  ['edition', settingsChanged({ meaningEdition: 'rowwad' })],
   ['region', setListedRegion(BERLIN)],
   ['calendar', calendarStored(createSeedCalendar(USKUDAR, '2026-12-31', 10))],
 ])('a change of %s publishes again', async (_, action) => {

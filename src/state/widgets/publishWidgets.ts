@@ -7,7 +7,7 @@ import { UNPUBLISHED_STATUS, widgetStatusChanged } from './widgetStatus';
 
 /** Changes whenever the timeline would, and needs no content or prayer times to compute. */
 function computeSignature(state: RootState, now: number): string {
-  const { language, theme, accent } = state.settings;
+  const { language, theme, accent, meaningEdition } = state.settings;
   const source = selectTimesSource(state);
   return JSON.stringify([
     toLocalDate(now),
@@ -15,6 +15,7 @@ function computeSignature(state: RootState, now: number): string {
     language,
     theme,
     accent,
+    meaningEdition,
     source?.region,
     source?.calendar?.downloadedAt,
     source?.computesMissingDays,

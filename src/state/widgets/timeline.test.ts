@@ -87,7 +87,7 @@ test('Arabic entries have Arabic names and digits', async () => {
 test.each(['2027-01-02T23:59', '2027-01-03T00:00'])(
   "the verse at %s device time is that date's",
   async (time) => {
-    const { surah, ayah, arabic } = getDailyVerse(time.slice(0, 10));
+    const { surah, ayah, arabic } = getDailyVerse(time.slice(0, 10), 'elmalili');
     expect(getWidgetEntry(await createWidgetTimeline(), 'DailyVerse', Date.parse(time))).toMatchObject({
       arabic,
       url: `vird://quran/${surah}?ayah=${ayah}`,

@@ -27,7 +27,7 @@ function createWidgetTexts(language: Language): WidgetTexts {
 }
 
 export function createWidgetSource(state: RootState, now: number): WidgetSource {
-  const { language, theme, accent } = state.settings;
+  const { language, theme, accent, meaningEdition } = state.settings;
   const region = selectRegion(state);
   return {
     appearance: { language, theme, accent },
@@ -35,7 +35,7 @@ export function createWidgetSource(state: RootState, now: number): WidgetSource 
     days: region
       ? selectPrayerDays(state, addDays(toZonedDate(now, region.tz), -1), WIDGET_DAY_COUNT + 1)
       : [],
-    getVerse: getDailyVerse,
+    getVerse: (date) => getDailyVerse(date, meaningEdition),
     texts: createWidgetTexts(language),
   };
 }
