@@ -1,7 +1,8 @@
 export const dhikr = {
   title: 'الذكر والتسبيح',
   sections: { counters: 'وِردي', names: 'الأسماء', report: 'التقرير' },
-  resume: 'حيث توقفت',
+  resume: 'تابع من حيث توقفت',
+  lastDhikr: 'آخر ذكر لك',
   progress: '{{current, number}} من {{target, number}}',
   completed: 'اكتمل',
   times_zero: '{{count, number}} مرة',

@@ -2,6 +2,7 @@ export const dhikr = {
   title: 'Zikir ve tesbih',
   sections: { counters: 'Virdim', names: 'Esmâ', report: 'Rapor' },
   resume: 'Kaldığınız yer',
+  lastDhikr: 'Son zikriniz',
   progress: '{{current, number}} / {{target, number}}',
   completed: 'Tamamlandı',
   times: '{{count, number}} kez',

@@ -31,6 +31,8 @@ function LastDhikrCard({ dhikrId }: { dhikrId: DhikrId }) {
   const { palette } = useTheme();
   const openCounter = useOpenCounter();
   const { dhikr, run, count } = useCounterProgress(dhikrId);
+  const isCompleted = count >= run.target;
+  const isInProgress = count > 0 && !isCompleted;
   return (
     <HistoryGate sinceDate={getRunStartDate(run.runKey)}>
       <Touchable testID="resume-card" onPress={() => openCounter(dhikr)}>
@@ -38,7 +40,7 @@ function LastDhikrCard({ dhikrId }: { dhikrId: DhikrId }) {
           <View style={styles.details}>
             <View>
               <Text variant="caption" tone="soft">
-                {t('resume')}
+                {t(isInProgress ? 'resume' : 'lastDhikr')}
               </Text>
               <Text variant="title" numberOfLines={2}>
                 {dhikr.title[language]}
@@ -48,12 +50,12 @@ function LastDhikrCard({ dhikrId }: { dhikrId: DhikrId }) {
             <Text variant="caption">
               {joinDetails(
                 t('progress', { current: count, target: run.target }),
-                count >= run.target && t('completed'),
+                isCompleted && t('completed'),
               )}
             </Text>
           </View>
           <View style={[styles.play, { backgroundColor: palette.highlight }]}>
-            <Icon name="play" size={28} color={palette.onHighlight} />
+            <Icon name={isCompleted ? 'replay' : 'play'} size={28} color={palette.onHighlight} />
           </View>
         </AccentCard>
       </Touchable>
