@@ -24,6 +24,9 @@ import { useRecordLimit } from '../shared/useRecordLimit';
 import { useUndoToast } from '../shared/useUndoToast';
 import { DhikrSummaryCard } from './DhikrSummaryCard';
 
+/** A larger target, such as 4,444, takes several days, so a daily reset is the wrong default for it. */
+const MAX_DEFAULT_DAILY_TARGET = 2000;
+
 /** Adds the dhikr as a goal, or edits its goal if it has one. */
 export function GoalForm({ dhikr, onChangeDhikr }: { dhikr: Dhikr; onChangeDhikr?(): void }) {
   const { t } = useTranslation(['dhikr', 'common']);
@@ -35,7 +38,7 @@ export function GoalForm({ dhikr, onChangeDhikr }: { dhikr: Dhikr; onChangeDhikr
   const goal = useAppSelector((state) => goals.selectById(state, dhikr.dhikrId));
   const savedTarget = useAppSelector((state) => selectCounterRun(state, dhikr).target);
   const isHistoryLoaded = useAppSelector((state) => selectIsHistoryLoaded(state));
-  const savedDaily = goal?.daily ?? true;
+  const savedDaily = goal?.daily ?? savedTarget <= MAX_DEFAULT_DAILY_TARGET;
   const [daily, setDaily] = useState(savedDaily);
   // Fixed when the form opens, so that saving does not change the screen while it slides away.
   const [isNewGoal] = useState(goal === undefined);
