@@ -19,6 +19,8 @@ interface Position {
   finished: boolean;
   /** Increases whenever the list must scroll to `verse`. */
   jumpCount: number;
+  /** True at a linked verse, such as the daily verse or a search hit, until the user reads on. */
+  isLookup: boolean;
 }
 
 function findVerseOrFirst(verses: Verse[], key: VerseKey | undefined): Verse {
@@ -27,7 +29,7 @@ function findVerseOrFirst(verses: Verse[], key: VerseKey | undefined): Verse {
   return verse;
 }
 
-/** The verses of a reader and its position among them, which is saved on every change. The scope must not change. */
+/** The verses of a reader and its position among them, which is saved unless it is a lookup. The scope must not change. */
 export function useReaderPosition(request: ReaderRequest) {
   const store = useAppStore();
   const { scope } = request;
@@ -37,15 +39,21 @@ export function useReaderPosition(request: ReaderRequest) {
   const [initialVerse] = useState(() =>
     findVerseOrFirst(verses, request.verse ?? selectResumePosition(store.getState(), scope)),
   );
-  const [position, setPosition] = useState<Position>({ verse: initialVerse, finished: false, jumpCount: 0 });
+  const [position, setPosition] = useState<Position>({
+    verse: initialVerse,
+    finished: false,
+    jumpCount: 0,
+    isLookup: request.verse !== undefined && initialVerse !== verses[0],
+  });
 
   /** Without `key`, jumps to the first verse. */
   const jumpToVerse = useCallback(
-    (key?: VerseKey) =>
+    (key?: VerseKey, { isLookup = false } = {}) =>
       setPosition(({ jumpCount }) => ({
         verse: findVerseOrFirst(verses, key),
         finished: false,
         jumpCount: jumpCount + 1,
+        isLookup,
       })),
     [verses],
   );
@@ -55,7 +63,7 @@ export function useReaderPosition(request: ReaderRequest) {
       setPosition((previous) =>
         previous.verse === verse && previous.finished === finished
           ? previous
-          : { ...previous, verse, finished },
+          : { ...previous, verse, finished, isLookup: previous.isLookup && previous.verse === verse },
       ),
     [],
   );
@@ -63,10 +71,11 @@ export function useReaderPosition(request: ReaderRequest) {
   const [appliedRequest, setAppliedRequest] = useState(request);
   if (request !== appliedRequest) {
     setAppliedRequest(request);
-    if (request.verse) jumpToVerse(request.verse);
+    if (request.verse) jumpToVerse(request.verse, { isLookup: true });
   }
 
   useEffect(() => {
+    if (position.isLookup) return;
     store.dispatch(savePosition(scope, position.verse, { finished: position.finished }));
   }, [store, scope, position]);
 
