@@ -81,7 +81,12 @@ export const prayer = {
       keep: 'إبقاء الموقع',
       change: 'تغيير الموقع',
     },
-    ramadan: { title: 'اليوم {{day, number}} من رمضان', suhoor: 'السحور', iftar: 'الإفطار' },
+    ramadan: {
+      title: 'اليوم {{day, number}} من رمضان',
+      tomorrow: 'غدًا {{day, number}} رمضان',
+      suhoor: 'الإمساك',
+      iftar: 'الإفطار',
+    },
     sequence: {
       title: 'ذكر الوقت',
       steps_zero: 'لا خطوات',

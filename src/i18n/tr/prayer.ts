@@ -81,7 +81,12 @@ export const prayer = {
       keep: 'Aynı kalsın',
       change: 'Konumu değiştir',
     },
-    ramadan: { title: 'Ramazan’ın {{day, number}}. günü', suhoor: 'Sahur', iftar: 'İftar' },
+    ramadan: {
+      title: 'Ramazan’ın {{day, number}}. günü',
+      tomorrow: 'Yarın Ramazan’ın {{day, number}}. günü',
+      suhoor: 'Sahur sonu',
+      iftar: 'İftar',
+    },
     sequence: {
       title: 'Vaktin zikri',
       steps: '{{count, number}} adım',
