@@ -14,7 +14,8 @@ import { type SubscriptionRouteParams, subscriptionRoutes } from './subscription
 import { type ToolRouteParams, toolRoutes } from './tools/routes';
 
 export type TabParams = {
-  Home: undefined;
+  /** `section` is hadith. */
+  Home: { section?: string } | undefined;
   Quran: { q?: string } | undefined;
   /** `section` is counters, names or report. */
   Dhikr: { section?: string } | undefined;

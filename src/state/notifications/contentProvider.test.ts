@@ -63,3 +63,7 @@ test('the verse notification shows and credits the chosen edition', () => {
   const { meaning } = getDailyVerse(DAY.date, 'rowwad');
   expect(content.getDailyContent('verse', DAY.date).body).toBe(`${meaning}\nMeal: Rowwad Tercüme Merkezi`);
 });
+
+test('the hadith notification opens Home at the hadith', () => {
+  expect(content.getDailyContent('hadith', DAY.date).path).toBe('?section=hadith');
+});

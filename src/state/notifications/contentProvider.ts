@@ -13,6 +13,7 @@ import { FORMATTERS } from '../../i18n/format';
 import { formatRegionName } from '../../i18n/prayerFormat';
 
 export const HOME_PATH = '';
+const DAILY_HADITH_PATH = '?section=hadith';
 const DHIKR_TAB_PATH = 'dhikr';
 
 /** A surah or a dua opens for reading. A name or a free dhikr opens in the counter. */
@@ -61,7 +62,7 @@ export function createContentProvider(
         return {
           title: t('daily.hadith'),
           body: `${hadith[layer]}\n${hadith.citation[language]}`,
-          path: HOME_PATH,
+          path: DAILY_HADITH_PATH,
         };
       }
       const verse = getDailyVerse(date, meaningEdition);
