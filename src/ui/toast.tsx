@@ -19,6 +19,10 @@ export function showToast(message: string, action?: ToastAction): void {
   Toast.show({ type: 'message', text1: message, props: { action }, visibilityTime: action ? 7000 : 4000 });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastBody({ message, action }: { message?: string; action?: ToastAction }) {
   const { palette, scheme } = useTheme();
   return (
@@ -26,7 +30,11 @@ function ToastBody({ message, action }: { message?: string; action?: ToastAction
       <View
         testID="toast"
         role="status"
-        style={[styles.toast, { backgroundColor: scheme === 'light' ? palette.ink : palette.strongTint }]}
+        style={[
+          styles.toast,
+          !action && styles.nonInteractive,
+          { backgroundColor: scheme === 'light' ? palette.ink : palette.strongTint },
+        ]}
       >
         <Text size={14} maxScale={1.4} style={styles.message}>
           {message}
@@ -36,7 +44,7 @@ function ToastBody({ message, action }: { message?: string; action?: ToastAction
             variant="plain"
             label={action.label}
             onPress={() => {
-              Toast.hide();
+              hideToast();
               action.onPress();
             }}
           />
@@ -71,5 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADIUS.chip,
   },
+  // Over the counter, a toast would otherwise intercept counting taps.
+  nonInteractive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 12 },
 });
