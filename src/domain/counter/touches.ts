@@ -6,7 +6,7 @@ const MAX_SCROLL_AREA_SLIDE = 10;
 const TREMOR_INTERVAL_MS = 250;
 const IDLE_TIMEOUT_RANGE_MS = { min: 3000, max: 15_000 };
 
-interface PadTouch {
+export interface PadTouch {
   id: number;
   x: number;
   y: number;
