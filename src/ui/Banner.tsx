@@ -34,6 +34,10 @@ export function Banner({ icon, message, isError, children, testID }: BannerProps
   );
 }
 
+export function ErrorBanner({ message }: { message: string }) {
+  return <Banner isError icon="alert-circle" message={message} />;
+}
+
 const styles = StyleSheet.create({
   banner: { borderRadius: RADIUS.card, padding: 16 },
   body: { flexDirection: 'row', gap: 12 },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../state/account/accountActions';
 import { useAppDispatch } from '../../state/hooks';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
@@ -34,7 +34,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
         <Button key="cancel" label={t('common:cancel')} disabled={isPending} onPress={onClose} />,
       ]}
     >
-      {errorMessage && <Banner isError icon="alert-circle" message={errorMessage} />}
+      {errorMessage && <ErrorBanner message={errorMessage} />}
       <Text maxScale={1.5} centered>
         {t('deletion.message')}
       </Text>

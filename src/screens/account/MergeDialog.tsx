@@ -6,7 +6,7 @@ import { completeSignIn, type LocalDataChoice } from '../../state/account/accoun
 import { selectHasUploadableChanges } from '../../state/account/pendingChanges';
 import { revokeToken } from '../../state/account/storedSession';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { Banner } from '../../ui/Banner';
+import { Banner, ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
@@ -62,7 +62,7 @@ export function MergeDialog({ session, previousOwner, onComplete, onCancel }: Me
         <Button variant="plain" label={t('common:cancel')} style={styles.cancel} onPress={cancelSignIn} />
       }
     >
-      {errorMessage && <Banner isError icon="alert-circle" message={errorMessage} />}
+      {errorMessage && <ErrorBanner message={errorMessage} />}
       <Text size={14} maxScale={1.5} centered>
         {t('merge.previousOwner')}
       </Text>

@@ -9,8 +9,8 @@ import { RADIUS } from '../../ui/theme/tokens';
 /** Names today's holiday or tonight's holy night. */
 export function OccasionBadge({ occasion }: { occasion: Occasion }) {
   const { t } = useTranslation('prayer');
-  const { palette, scheme } = useTheme();
-  const color = scheme === 'light' ? palette.ink : palette.deep;
+  const { palette } = useTheme();
+  const color = palette.onBead;
   const name = t(`religiousDays.${occasion.id}`);
   return (
     <View style={[styles.badge, { backgroundColor: palette.bead }]}>

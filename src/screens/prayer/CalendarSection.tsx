@@ -5,7 +5,7 @@ import { findStoredDay, getLastCoveredDate } from '../../domain/prayer/storedCal
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../state/hooks';
 import { selectCalendar } from '../../state/prayer/selectors';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -28,7 +28,7 @@ export function CalendarSection({ today }: { today: IsoDate }) {
       <Card style={styles.card}>
         <CoverageRow today={today} />
         {(status === 'unreachable' || status === 'serverError') && (
-          <Banner isError icon="alert-circle" message={t(`settings.downloadFailures.${status}`)} />
+          <ErrorBanner message={t(`settings.downloadFailures.${status}`)} />
         )}
         <Button
           variant="secondary"

@@ -8,7 +8,7 @@ import { getFreeDhikrId, MAX_LABEL_LENGTH, type RefType, splitDhikrId } from '..
 import { useFormat } from '../../i18n/useFormat';
 import { selectNamedCounters } from '../../state/counter/namedCounters';
 import { useAppSelector } from '../../state/hooks';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/Banner';
 import { ChipGroup } from '../../ui/Chip';
 import { Divider } from '../../ui/Divider';
 import type { IconName } from '../../ui/Icon';
@@ -99,9 +99,7 @@ function NewDhikrRow({ name, listedDhikrs, onSelect }: NewDhikrRowProps) {
   const dhikr = resolveDhikrName(name);
   if (listedDhikrs.some(({ dhikrId }) => dhikrId === dhikr.dhikrId)) return null;
   if (dhikr.label.length > MAX_LABEL_LENGTH)
-    return (
-      <Banner isError icon="alert-circle" message={t('counter:nameTooLong', { max: MAX_LABEL_LENGTH })} />
-    );
+    return <ErrorBanner message={t('counter:nameTooLong', { max: MAX_LABEL_LENGTH })} />;
   return (
     <>
       {listedDhikrs.length > 0 && <Divider />}

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FREE_TIER_LIMITS } from '../../domain/entitlement';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { InlineDialog } from '../../ui/Dialog';
 import { DialogEmblem } from '../../ui/DialogEmblem';
@@ -67,11 +67,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         )
       }
     >
-      {errorMessage === null ? (
-        <DialogEmblem icon="infinity" />
-      ) : (
-        <Banner isError icon="alert-circle" message={errorMessage} />
-      )}
+      {errorMessage === null ? <DialogEmblem icon="infinity" /> : <ErrorBanner message={errorMessage} />}
       <Text variant="title" size={17} maxScale={1.15} centered>
         {wasSubscriber ? status : reason}
       </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { AccentCard } from '../../ui/Card';
 import { EmblemHeading } from '../../ui/EmblemHeading';
@@ -28,7 +28,7 @@ export function SubscriptionCard() {
       ) : (
         <View style={styles.actions}>
           <Button label={t('upgrade')} onPress={() => navigation.navigate('Paywall')} />
-          {errorMessage !== null && <Banner isError icon="alert-circle" message={errorMessage} />}
+          {errorMessage !== null && <ErrorBanner message={errorMessage} />}
           <Button
             variant="plain"
             label={t('restore')}

@@ -34,6 +34,7 @@ const TEAL_SHADES = {
     /** The selected item on an accent surface. */
     highlight: '#FFFFFF',
     onHighlight: '#006F71',
+    onBead: '#12292A',
     tint: '#DDEDEB',
     strongTint: '#A8D2CE',
   },
@@ -52,6 +53,7 @@ const TEAL_SHADES = {
     onAction: '#071C1E',
     highlight: '#63CFCA',
     onHighlight: '#071C1E',
+    onBead: '#071C1E',
     tint: '#173B3D',
     strongTint: '#2A6264',
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYER_NAMES, type Layers, toggleLayer } from '../../../domain/settings';
 import { formatShareableText, type ShareableText } from '../../../domain/shareableText';
-import { Banner } from '../../../ui/Banner';
+import { ErrorBanner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { Dialog } from '../../../ui/Dialog';
@@ -46,7 +46,7 @@ export function ShareDialog({ text, onClose }: { text: ShareableText; onClose():
       ]}
       footer={
         <View style={styles.footer}>
-          {status === 'failed' && <Banner isError icon="alert-circle" message={t('share.failed')} />}
+          {status === 'failed' && <ErrorBanner message={t('share.failed')} />}
           <Button variant="plain" label={t('common:close')} onPress={onClose} />
         </View>
       }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { YearStatistics } from '../../../domain/statistics/year';
-import { Banner } from '../../../ui/Banner';
+import { ErrorBanner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { RADIUS } from '../../../ui/theme/tokens';
@@ -34,7 +34,7 @@ export function SummaryDialog({ statistics, reviewCount, onClose }: SummaryDialo
       footer={
         status === 'failed' && (
           <View style={styles.error}>
-            <Banner isError icon="alert-circle" message={t('quran:share.failed')} />
+            <ErrorBanner message={t('quran:share.failed')} />
           </View>
         )
       }

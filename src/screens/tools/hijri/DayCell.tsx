@@ -22,7 +22,7 @@ interface DayCellProps {
 export function DayCell({ date, isToday, religiousDays }: DayCellProps) {
   const { t } = useTranslation(['tools', 'prayer']);
   const { language, formatDate, formatDigits, joinDetails } = useFormat();
-  const { palette, scheme } = useTheme();
+  const { palette } = useTheme();
   const hijriDate = toHijri(date);
   const hasStar = religiousDays.length > 0;
   const label = joinDetails(
@@ -36,7 +36,7 @@ export function DayCell({ date, isToday, religiousDays }: DayCellProps) {
       variant="heading"
       maxScale={1.1}
       tone={isToday ? 'onAction' : 'text'}
-      style={hasStar && { color: scheme === 'light' ? palette.ink : palette.deep }}
+      style={hasStar && { color: palette.onBead }}
     >
       {formatDigits(hijriDate.day)}
     </Text>
