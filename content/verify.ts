@@ -1,17 +1,15 @@
 import { existsSync } from 'node:fs';
 
-import { verifyDailyHadith } from './verify/dailyHadith';
 import { verifyDuas } from './verify/duas';
 import { verifyHijri } from './verify/hijri';
 import { verifyJawshan } from './verify/jawshan';
 import { verifyNames } from './verify/names';
+import { verifyDailyHadith, verifyVirtues, verifyVoluntaryPrayers } from './verify/narratedTexts';
 import { verifyPlaces } from './verify/places';
 import { verifyPrayerTimes } from './verify/prayerTimes';
 import { verifyQibla } from './verify/qibla';
 import { verifyReading } from './verify/reading';
 import type { VerificationResult } from './verify/result';
-import { verifyVirtues } from './verify/virtues';
-import { verifyVoluntaryPrayers } from './verify/voluntary';
 
 const VERIFIERS: Record<string, (referenceDirectory: string) => VerificationResult> = {
   Duas: verifyDuas,

@@ -12,7 +12,8 @@ import { SALAWAT_ENTRIES } from './entries/salawat';
 import { SLEEP_ENTRIES } from './entries/sleep';
 import { TRAVEL_ENTRIES } from './entries/travel';
 import { WORSHIP_ENTRIES } from './entries/worship';
-import { EVIL_EYE_VERSE, FRIDAY_VERSES, PROPHETS_PRAYERS } from './quranic';
+import { EVIL_EYE_VERSE, FRIDAY_VERSES } from './quranic/occasions';
+import { PROPHETS_PRAYERS } from './quranic/prophets';
 import { LAST_THREE_SURAHS, SEQUENCES } from './sequences';
 import type { CategoryEntry } from './types';
 

@@ -10,11 +10,11 @@ import { dailyAlerts, prayerAlerts, reminders } from './notifications/records';
 import { calendarsReducer } from './prayer/calendars';
 import { prayerStatusReducer } from './prayer/prayerStatus';
 import { regions } from './prayer/records';
+import { qada } from './qada/qada';
 import { bookmarks, readingPositions } from './quran/records';
 import { settingsReducer } from './settings';
 import { storageStatusReducer } from './storageStatus';
 import { entitlementReducer } from './subscription/entitlement';
-import { qada } from './tools/qada';
 import { widgetStatusReducer } from './widgets/widgetStatus';
 
 /** Each is stored by redux-persist under its key here, so renaming a key needs a migration. */

@@ -4,7 +4,7 @@ import { MS_PER_DAY } from '../../src/domain/dates';
 import { incrementCounter, resetCounter } from '../../src/state/counter/counterActions';
 import { selectCounterRun } from '../../src/state/counter/counterSelectors';
 import { deleteRun, loadFullHistory } from '../../src/state/counter/history';
-import { qada } from '../../src/state/tools/qada';
+import { qada } from '../../src/state/qada/qada';
 import { createEmail, setUpAccountServers } from './support/accountFixture';
 import { DHIKR, setUpPhones, syncInOrder } from './support/testPhone';
 

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from '../../src/domain/dates';
 import { addToTally } from '../../src/domain/qada/tally';
-import { selectQadaTally } from '../../src/state/tools/qada';
-import { updateQada } from '../../src/state/tools/qadaActions';
+import { selectQadaTally } from '../../src/state/qada/qada';
+import { updateQada } from '../../src/state/qada/qadaActions';
 import { createEmail, setUpAccountServers } from './support/accountFixture';
 import { setUpPhones, syncInOrder } from './support/testPhone';
 

@@ -6,8 +6,8 @@ import { duaFavorites, jawshanPositions } from '../duas/records';
 import { memoRecords } from '../memorisation/records';
 import { dailyAlerts, prayerAlerts, reminders } from '../notifications/records';
 import { regions } from '../prayer/records';
+import { qada } from '../qada/qada';
 import { bookmarks, readingPositions } from '../quran/records';
-import { qada } from '../tools/qada';
 import type { RootState } from '../types';
 
 interface SyncedSlice {

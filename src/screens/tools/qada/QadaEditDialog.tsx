@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QADA_COUNT_RANGE, type QadaPrayer, type QadaTally } from '../../../domain/qada/tally';
 import { useAppSelector } from '../../../state/hooks';
-import { selectQadaTally } from '../../../state/tools/qada';
+import { selectQadaTally } from '../../../state/qada/qada';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { TextField } from '../../../ui/TextField';

@@ -9,7 +9,7 @@ import {
   type QadaTally,
 } from '../../../domain/qada/tally';
 import { useAppSelector } from '../../../state/hooks';
-import { selectQadaTally } from '../../../state/tools/qada';
+import { selectQadaTally } from '../../../state/qada/qada';
 import { Button } from '../../../ui/Button';
 import { Icon, type IconName } from '../../../ui/Icon';
 import { ProgressRing } from '../../../ui/Progress';

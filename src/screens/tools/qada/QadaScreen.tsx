@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QADA_PRAYERS, type QadaPrayer, type QadaTally } from '../../../domain/qada/tally';
 import { useServices } from '../../../services/context';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { updateQada } from '../../../state/tools/qadaActions';
+import { updateQada } from '../../../state/qada/qadaActions';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/Card';
 import { useUndoStack } from '../../shared/useUndoStack';

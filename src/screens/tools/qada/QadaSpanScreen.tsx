@@ -5,8 +5,8 @@ import { countOwedDays, type DateInput, EXEMPT_DAYS_RANGE, parseSpan } from '../
 import { addToTally, QADA_COUNT_RANGE, QADA_PRAYERS, type QadaPrayer } from '../../../domain/qada/tally';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';
-import { selectQadaTally } from '../../../state/tools/qada';
-import { updateQada } from '../../../state/tools/qadaActions';
+import { selectQadaTally } from '../../../state/qada/qada';
+import { updateQada } from '../../../state/qada/qadaActions';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getCompletedFraction } from '../../../domain/qada/tally';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../state/hooks';
-import { selectQadaTotal } from '../../../state/tools/qada';
+import { selectQadaTotal } from '../../../state/qada/qada';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { Medallion } from '../Medallion';
