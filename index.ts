@@ -4,7 +4,7 @@ import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/tr.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { start } from './src/app/start';
+import { startApp } from './src/app/start';
 import { cacheStorage } from './src/services/native/cacheStorage';
 import { feedback } from './src/services/native/feedback';
 import { location } from './src/services/native/location';
@@ -16,7 +16,7 @@ import { volumeKeys } from './src/services/native/volumeKeys';
 import { createWidgets } from './src/services/native/widgets';
 import { getWidgetColors } from './src/ui/theme/widgetColors';
 
-start({
+startApp({
   ...notificationServices,
   storage: AsyncStorage,
   secureStorage,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { start } from '../src/app/start';
+import { startApp } from '../src/app/start';
 import { mountPanel } from './panel/mountPanel';
 import { AdSlot } from './standIns/AdSlot';
 import { billing } from './standIns/billing';
@@ -15,7 +15,7 @@ import { createDevValue } from './values';
 
 const apiUrl = createDevValue('apiUrl', process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8787');
 
-start({
+startApp({
   ...notificationServices,
   storage: AsyncStorage,
   secureStorage,

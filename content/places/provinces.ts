@@ -10,7 +10,7 @@ import { DISTRICT_CORRECTIONS } from './districtCorrections';
 import { type NamedPoint, readDistrictPoints, type Settlement } from './packageData';
 
 /** The provinces whose centre has another name than the province. */
-const CENTRE_NAMES: Record<string, string> = { Hatay: 'Antakya', Kocaeli: 'İzmit', Sakarya: 'Adapazarı' };
+const CENTER_NAMES: Record<string, string> = { Hatay: 'Antakya', Kocaeli: 'İzmit', Sakarya: 'Adapazarı' };
 
 const compareTurkish = new Intl.Collator('tr').compare;
 
@@ -38,10 +38,10 @@ function buildProvince(code: string, name: string, towns: NamedPoint[]): Provinc
   if (!arabicName) throw new Error(`ARABIC_PROVINCE_NAMES has no entry for ${name}`);
 
   const districtPoints = readDistrictPoints(code);
-  const centre = locateTown(CENTRE_NAMES[name] ?? name, towns, districtPoints);
+  const center = locateTown(CENTER_NAMES[name] ?? name, towns, districtPoints);
 
   function locateDistrict(districtName: string): Coordinates {
-    if (districtName === CENTRAL_DISTRICT_NAME) return centre;
+    if (districtName === CENTRAL_DISTRICT_NAME) return center;
     return DISTRICT_CORRECTIONS[`${code}/${districtName}`] ?? locateTown(districtName, towns, districtPoints);
   }
 
@@ -49,7 +49,7 @@ function buildProvince(code: string, name: string, towns: NamedPoint[]): Provinc
     code,
     name: { tr: name, ar: arabicName },
     calendarId: String(centreId),
-    ...centre,
+    ...center,
     districts: districtNames.map((districtName, index) => ({
       name: districtName,
       arabicName: ARABIC_DISTRICT_NAMES[districtName],

@@ -9,7 +9,7 @@ import type { VerificationResult } from './result';
 type Row = Record<string, string | undefined>;
 
 const MAX_DISTANCE_KM = 12;
-const MAX_DISTANCE_TO_CENTRE_KM = 30;
+const MAX_DISTANCE_TO_CENTER_KM = 30;
 /** The recorded times of these calendars fit a point 15 km or more from the town. */
 const DISPLACED_REGION_IDS = [
   'tr-25-aziziye',
@@ -39,7 +39,7 @@ function checkCoordinates(region: NamedRegion, places: Row[]): string[] {
     lat: Number(place.implied_lat),
     lon: Number(place.implied_lon),
   });
-  const maxDistanceKm = region.usesProvinceCalendar ? MAX_DISTANCE_TO_CENTRE_KM : MAX_DISTANCE_KM;
+  const maxDistanceKm = region.usesProvinceCalendar ? MAX_DISTANCE_TO_CENTER_KM : MAX_DISTANCE_KM;
   return distanceKm <= maxDistanceKm
     ? []
     : [`${region.id}: ${Math.round(distanceKm)} km from its Diyanet place`];

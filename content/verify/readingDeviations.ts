@@ -27,5 +27,5 @@ export const REFERENCE_DEVIATIONS = {
     34:17 34:31 36:55 38:36 39:22 41:24 45:32 45:34 50:19 51:42 55:37 55:64 58:8 60:4 69:10 69:14 75:26`,
 };
 
-/** Of our folded readings of those verses, so that a listed verse cannot hide a regression. */
+/** The hash of the generated, folded readings of those verses, so that a listed verse cannot hide a regression. */
 export const REVIEWED_READINGS_SHA256 = '6df783fd638ad480aff7c8b15dbe620feaee5b110086bcc82e408438a010995f';

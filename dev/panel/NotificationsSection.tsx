@@ -22,7 +22,7 @@ export function NotificationsSection() {
   const delivered = useDevValue(deliveredNotifications);
   const settingsPage = useDevValue(openedSettings);
 
-  function grantAndReturn(): void {
+  function grantSettingAndResume(): void {
     grantOpenedSetting();
     reopenAt.set(clock.now());
   }
@@ -33,7 +33,7 @@ export function NotificationsSection() {
       {settingsPage && (
         <p>
           The app opened the system settings ({settingsPage}).{' '}
-          <button onClick={grantAndReturn}>Grant and return</button>
+          <button onClick={grantSettingAndResume}>Grant and return</button>
         </p>
       )}
       {delivered.slice(0, VISIBLE_DELIVERED_COUNT).map((notification) => (

@@ -1,7 +1,7 @@
 import { spawnExpo, spawnScript } from './processes';
 
 function startServers(): void {
-  // The API exits by itself, with a one-line notice, when PostgreSQL does not answer.
+  // The API exits by itself, with a one-line notice, when PostgreSQL is unreachable.
   const api = spawnScript('dev/server/main.ts');
   const app = spawnExpo(
     ['start', ...process.argv.slice(2)],

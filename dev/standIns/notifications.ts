@@ -25,7 +25,7 @@ const platform = createDevValue<NotificationPlatform>('notificationPlatform', 'i
 const permission = createDevValue<PermissionState['notifications']>('notificationPermission', 'requestable', {
   choices: ['requestable', 'granted', 'blocked'],
 });
-const promptAnswer = createDevValue<'granted' | 'blocked'>('notificationPrompt', 'granted', {
+const promptResult = createDevValue<'granted' | 'blocked'>('notificationPrompt', 'granted', {
   choices: ['granted', 'blocked'],
 });
 const exactAlarms = createDevValue('exactAlarms', false, { choices: [false, true] });
@@ -127,7 +127,7 @@ const notificationPermissions: NotificationPermissions = {
     notifications: permission.get(),
     hasExactAlarms: platform.get() === 'ios' || exactAlarms.get(),
   }),
-  request: async () => permission.set(promptAnswer.get()),
+  request: async () => permission.set(promptResult.get()),
   openAppSettings: async () => openedSettings.set('app'),
   openExactAlarmSettings: async () => openedSettings.set('exactAlarms'),
 };

@@ -17,7 +17,7 @@ async function loadLocalizedStore(services: Services): Promise<AppStore> {
   return store;
 }
 
-export function start(services: Services): void {
+export function startApp(services: Services): void {
   // The screens and background tasks share one store: two would overwrite each other's writes.
   let storePromise: Promise<AppStore> | undefined;
   function getStore(): Promise<AppStore> {

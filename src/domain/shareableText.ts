@@ -2,7 +2,7 @@ import type { ArabicPassage } from './passage';
 import type { Layers } from './settings';
 import { toArabicDigits } from './text/digits';
 
-/** A verse, dua or hadith as it leaves the app. */
+/** A verse, dua or hadith in the form that is copied or shared. */
 export interface ShareableText {
   title?: string;
   passages: readonly ArabicPassage[];

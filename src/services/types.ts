@@ -58,7 +58,7 @@ export interface VolumeKeys {
   subscribe(onPress: () => void, purpose?: VolumeKeyPurpose): Unsubscribe;
 }
 
-/** Everything outside the app's own code. Each entry point builds one and passes it to `start`. */
+/** Everything outside the app's own code. Each entry point builds one and passes it to `startApp`. */
 export interface Services extends NotificationServices {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;

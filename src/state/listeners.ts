@@ -9,7 +9,7 @@ import { startWidgetListeners } from './widgets/listeners';
 // Lets the first screen draw and take a touch before this work runs.
 const START_DELAY_MS = 300;
 
-// Android can recreate the root component while the store lives on.
+// Android can recreate the root component without recreating the store.
 const startedStores = new WeakSet<AppStore>();
 
 /** Starts the work that follows the store and the app's lifecycle. */

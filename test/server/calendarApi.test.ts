@@ -62,20 +62,22 @@ test.each(['1234', '0', '09541'])('the unknown id %s gets a 404 without an upstr
 });
 
 test('a range outside the calendar gets a 404', async () => {
-  expect((await server.get('/calendar/9541?from=9999-12-31')).status).toBe(404);
+  expect((await server.fetchPath('/calendar/9541?from=9999-12-31')).status).toBe(404);
 });
 
 test('a calendar is publicly cacheable', async () => {
-  expect((await server.get('/calendar/9541')).headers.get('cache-control')).toBe('public, max-age=3600');
+  expect((await server.fetchPath('/calendar/9541')).headers.get('cache-control')).toBe(
+    'public, max-age=3600',
+  );
 });
 
 test('an error is not cacheable', async () => {
-  expect((await server.get('/unknown')).headers.get('cache-control')).toBe('no-store');
+  expect((await server.fetchPath('/unknown')).headers.get('cache-control')).toBe('no-store');
 });
 
 test('a matching ETag gets a 304', async () => {
-  const etag = (await server.get('/calendar/9541')).headers.get('etag');
-  expect((await server.get('/calendar/9541', { 'if-none-match': etag })).status).toBe(304);
+  const etag = (await server.fetchPath('/calendar/9541')).headers.get('etag');
+  expect((await server.fetchPath('/calendar/9541', { 'if-none-match': etag })).status).toBe(304);
 });
 
 test.each([
@@ -84,7 +86,7 @@ test.each([
   ['gzip;q=0', null],
   ['identity', null],
 ])('Accept-Encoding "%s" gets Content-Encoding %s', async (accepted, expected) => {
-  const response = await server.get('/calendar/9541', { 'accept-encoding': accepted });
+  const response = await server.fetchPath('/calendar/9541', { 'accept-encoding': accepted });
   expect(response.headers.get('content-encoding')).toBe(expected);
 });
 
@@ -92,7 +94,7 @@ test.each([
   ['http://localhost:8081', 'http://localhost:8081'],
   ['https://example.com', null],
 ])('with dev settings, the origin %s is allowed as %s', async (origin, expected) => {
-  const response = await server.get('/calendar/9541', { origin });
+  const response = await server.fetchPath('/calendar/9541', { origin });
   expect(response.headers.get('access-control-allow-origin')).toBe(expected);
 });
 
@@ -101,5 +103,5 @@ test('computed rows in the database are not served with the official source', as
   expect((await devServer.getJson('/calendar/9541'))[0].source).toBe('computed');
 
   fixture.diyanet.failure = { status: 500 };
-  expect((await server.get('/calendar/9541')).status).toBe(503);
+  expect((await server.fetchPath('/calendar/9541')).status).toBe(503);
 });

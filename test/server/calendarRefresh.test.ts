@@ -18,7 +18,7 @@ async function requestCalendar(query = '') {
 test('fetches twelve months in one call, whatever `from` clients send', async () => {
   const server = await fixture.startServer();
   for (const from of ['1990-01-01', '2027-01-08', '2027-12-20', '2028-06-01']) {
-    await server.get(`/calendar/9541?from=${from}&months=12`);
+    await server.fetchPath(`/calendar/9541?from=${from}&months=12`);
     fixture.now += MS_PER_DAY;
   }
   expect(fixture.diyanet.dateRangeRequests).toEqual([
@@ -75,7 +75,7 @@ describe('after a failed fetch with nothing stored', () => {
   beforeEach(async () => {
     fixture.diyanet.failure = { status: 500 };
     server = await fixture.startServer();
-    firstResponse = await server.get('/calendar/9541');
+    firstResponse = await server.fetchPath('/calendar/9541');
   });
 
   test('responds with 503 and Retry-After', () => {
@@ -91,14 +91,14 @@ describe('after a failed fetch with nothing stored', () => {
   test('recovers after the backoff', async () => {
     fixture.diyanet.failure = null;
     fixture.now += 2 * MS_PER_MINUTE;
-    expect((await server.get('/calendar/9541')).status).toBe(200);
+    expect((await server.fetchPath('/calendar/9541')).status).toBe(200);
   });
 
   test('a month of requests makes ten calls', async () => {
     const endTime = fixture.now + 30 * MS_PER_DAY;
     while (fixture.now < endTime) {
       fixture.now += 12 * MS_PER_HOUR;
-      await server.get('/calendar/9541');
+      await server.fetchPath('/calendar/9541');
     }
     expect(fixture.diyanet.dateRangeRequests).toHaveLength(10);
   });

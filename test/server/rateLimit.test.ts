@@ -7,7 +7,8 @@ const PROXY_SETTINGS = { ...SETTINGS, trustedProxies: ['127.0.0.1'] };
 
 async function getStatuses(server, requestCount, headers = {}) {
   const statuses = [];
-  while (statuses.length < requestCount) statuses.push((await server.get('/calendar/9541', headers)).status);
+  while (statuses.length < requestCount)
+    statuses.push((await server.fetchPath('/calendar/9541', headers)).status);
   return statuses;
 }
 

@@ -25,13 +25,13 @@ export function getSolarDay({ lat, lon }: Coordinates, date: IsoDate): SolarDay 
   const centuries = (Date.parse(date) - J2000_TIMESTAMP) / MS_PER_DAY / DAYS_PER_CENTURY;
   const meanLongitude = 280.46646 + 36000.76983 * centuries;
   const meanAnomaly = 357.52911 + 35999.05029 * centuries;
-  const equationOfCentre =
+  const equationOfCenter =
     (1.914602 - 0.004817 * centuries) * sin(meanAnomaly) +
     0.019993 * sin(2 * meanAnomaly) +
     0.000289 * sin(3 * meanAnomaly);
   const lunarNode = 125.04 - 1934.136 * centuries;
   const nutation = -0.00478 * sin(lunarNode);
-  const apparentLongitude = meanLongitude + equationOfCentre - 0.00569 + nutation;
+  const apparentLongitude = meanLongitude + equationOfCenter - 0.00569 + nutation;
   const obliquity = 23.439291 - 0.0130042 * centuries + 0.00256 * cos(lunarNode);
   const rightAscension = atan2(cos(obliquity) * sin(apparentLongitude), cos(apparentLongitude));
   const equationOfTime = toSignedAngle(

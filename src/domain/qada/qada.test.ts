@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { countOwedDays, EXEMPT_DAYS_RANGE, parseSpan } from './span';
-import { addToTally, completeOne, EMPTY_TALLY, getCompletedFraction, QADA_COUNT_RANGE } from './tally';
+import { addToTally, completeOnePrayer, EMPTY_TALLY, getCompletedFraction, QADA_COUNT_RANGE } from './tally';
 
 const TODAY = '2027-01-07';
 
@@ -15,11 +15,11 @@ function parseTypedSpan(start, end) {
 
 describe('tally', () => {
   it('moves a completed prayer from owed to completed', () => {
-    expect(completeOne({ owed: 120, completed: 4 })).toEqual({ owed: 119, completed: 5 });
+    expect(completeOnePrayer({ owed: 120, completed: 4 })).toEqual({ owed: 119, completed: 5 });
   });
 
   it('completes nothing when nothing is owed', () => {
-    expect(completeOne({ owed: 0, completed: 4 })).toEqual({ owed: 0, completed: 4 });
+    expect(completeOnePrayer({ owed: 0, completed: 4 })).toEqual({ owed: 0, completed: 4 });
   });
 
   it('stays within the count range after any sequence of changes', () => {

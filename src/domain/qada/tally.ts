@@ -29,7 +29,7 @@ export function addToTally(tally: QadaTally, { owed = 0, completed = 0 }: Partia
   return { owed: clampCount(tally.owed + owed), completed: clampCount(tally.completed + completed) };
 }
 
-export function completeOne(tally: QadaTally): QadaTally {
+export function completeOnePrayer(tally: QadaTally): QadaTally {
   return tally.owed === 0 ? tally : addToTally(tally, { owed: -1, completed: 1 });
 }
 

@@ -1,6 +1,6 @@
 import { toSignedAngle } from '../prayer/degrees';
 
-// Leaving takes a wider angle than entering, so that sensor noise at the edge cannot repeat the vibration.
+// Hysteresis: the exit angle exceeds the entry angle, so that sensor noise cannot repeat the vibration.
 const ALIGNMENT_ENTER_DEGREES = 3;
 const ALIGNMENT_EXIT_DEGREES = 7;
 

@@ -16,7 +16,7 @@ function getCountryDefaults(country: string): Pick<Region, 'country' | 'method' 
   return { country, method: getDefaultMethod(country), asr: getDefaultAsr(country) };
 }
 
-function createCentreRegion(province: ProvinceRecord): NamedRegion {
+function createCenterRegion(province: ProvinceRecord): NamedRegion {
   const hasCentralDistrict = province.districts.some(({ name }) => name === CENTRAL_DISTRICT_NAME);
   return {
     ...getCountryDefaults('TR'),
@@ -34,25 +34,25 @@ function createCentreRegion(province: ProvinceRecord): NamedRegion {
   };
 }
 
-function createDistrictRegion(centre: NamedRegion, district: DistrictRecord): NamedRegion {
+function createDistrictRegion(center: NamedRegion, district: DistrictRecord): NamedRegion {
   return {
-    ...centre,
-    id: `${centre.id}-${foldText(district.name).replace(/ /g, '-')}`,
+    ...center,
+    id: `${center.id}-${foldText(district.name).replace(/ /g, '-')}`,
     name: { tr: district.name, ar: district.arabicName ?? district.name },
-    parentName: centre.name,
+    parentName: center.name,
     district: district.name,
     lat: district.lat,
     lon: district.lon,
-    calendarId: district.calendarId ?? centre.calendarId,
+    calendarId: district.calendarId ?? center.calendarId,
     usesProvinceCalendar: district.calendarId === undefined,
   };
 }
 
 /** The province centre, under the province's name, followed by the other districts. */
 export function createProvinceRegions(province: ProvinceRecord): NamedRegion[] {
-  const centre = createCentreRegion(province);
+  const center = createCenterRegion(province);
   const otherDistricts = province.districts.filter(({ name }) => name !== CENTRAL_DISTRICT_NAME);
-  return [centre, ...otherDistricts.map((district) => createDistrictRegion(centre, district))];
+  return [center, ...otherDistricts.map((district) => createDistrictRegion(center, district))];
 }
 
 export function createCityRegion(city: CityRecord, countryNames: Record<string, LocalizedText>): NamedRegion {

@@ -18,7 +18,7 @@ const STRAND_POINTS = [
 ];
 
 /** The left half of the illustration. */
-function Phone({ transform }: { transform?: string }) {
+function PhoneWithBeads({ transform }: { transform?: string }) {
   const colors = useColors();
   return (
     <G transform={transform} fill={colors.mark}>
@@ -57,8 +57,8 @@ export function SyncIllustration({ icon }: { icon: IconName }) {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        <Phone />
-        <Phone transform={`matrix(-1 0 0 1 ${WIDTH} 0)`} />
+        <PhoneWithBeads />
+        <PhoneWithBeads transform={`matrix(-1 0 0 1 ${WIDTH} 0)`} />
       </Svg>
       <Star size={72} stroke={colors.mark} fill={colors.tint}>
         <Icon name={icon} size={30} />

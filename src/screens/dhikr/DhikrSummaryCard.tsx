@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/context';
 import { REF_TYPE_ICONS } from '../shared/DhikrSearchList';
 
-// A recited text is never cut short, so a longer one is shown by its title alone.
+// A recited text is never truncated, so a longer one is shown by its title alone.
 const MAX_ARABIC_LENGTH = 70;
 
 export function DhikrSummaryCard({ dhikr, children }: { dhikr: Dhikr; children?: ReactNode }) {

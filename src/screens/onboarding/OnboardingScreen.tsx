@@ -41,7 +41,7 @@ export function OnboardingScreen({ navigation, route: { params } }: ScreenProps<
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
 
-  const isUnanswered = step.name === 'location' && !hasRegion;
+  const isStepIncomplete = step.name === 'location' && !hasRegion;
   return (
     <StepLayout
       icon={step.icon}
@@ -53,8 +53,8 @@ export function OnboardingScreen({ navigation, route: { params } }: ScreenProps<
       footerAction={
         nextStep ? (
           <Button
-            variant={isUnanswered ? 'secondary' : 'primary'}
-            label={t(isUnanswered ? 'skip' : 'next')}
+            variant={isStepIncomplete ? 'secondary' : 'primary'}
+            label={t(isStepIncomplete ? 'skip' : 'next')}
             onPress={() => openStep(nextStep.name)}
           />
         ) : (

@@ -40,7 +40,7 @@ export function StepLayout({
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortWindow();
   const isNarrow = useIsNarrowLayout();
-  const hasRoomForEmblem = !(isCompact && isNarrow);
+  const isEmblemVisible = !(isCompact && isNarrow);
 
   const header = (
     <View>
@@ -53,7 +53,7 @@ export function StepLayout({
         </View>
         {headerAction}
       </View>
-      {hasRoomForEmblem && (
+      {isEmblemVisible && (
         <View style={isCompact ? styles.compactHero : styles.hero}>
           <Emblem icon={icon} size={isCompact ? 104 : 168} fraction={(stepIndex + 1) / stepCount} />
         </View>

@@ -37,7 +37,7 @@ interface RegionListProps extends Omit<PickerListProps<NamedRegion>, 'renderItem
   hidesParentName?: boolean;
 }
 
-function isProvinceCentre(region: NamedRegion): boolean {
+function isProvinceCenter(region: NamedRegion): boolean {
   return region.province === region.name.tr;
 }
 
@@ -69,11 +69,11 @@ export function RegionList({ hidesParentName, ...listProps }: RegionListProps) {
         <Row
           testID="region-row"
           icon={
-            region.kind === 'city' || isProvinceCentre(region) ? 'city-variant-outline' : 'map-marker-outline'
+            region.kind === 'city' || isProvinceCenter(region) ? 'city-variant-outline' : 'map-marker-outline'
           }
           title={region.name[language]}
           subtitle={joinDetails(
-            isProvinceCentre(region)
+            isProvinceCenter(region)
               ? t('picker.provinceCentre')
               : !hidesParentName && region.parentName[language],
             region.usesProvinceCalendar && t('picker.provinceCalendar'),

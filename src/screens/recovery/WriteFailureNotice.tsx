@@ -6,7 +6,7 @@ import { Banner } from '../../ui/Banner';
 
 const TOP_BAR_HEIGHT = 64;
 
-/** Floats above every screen while writes fail. Touches pass through it, so counting goes on. */
+/** Floats above every screen while writes fail. Touches pass through it, so counting continues. */
 export function WriteFailureNotice() {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();

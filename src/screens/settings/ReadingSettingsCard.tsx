@@ -24,7 +24,7 @@ export function ReadingSettingsCard() {
       <VersePreview isHeightLocked={isSliding} />
       <TextSizeSlider onSlidingChange={setSliding} />
       <LayerChips />
-      {listEditions().length > 1 && <EditionChoice />}
+      {listEditions().length > 1 && <EditionChips />}
     </Card>
   );
 }
@@ -48,7 +48,7 @@ function TextSizeSlider({ onSlidingChange }: { onSlidingChange(isSliding: boolea
   );
 }
 
-function EditionChoice() {
+function EditionChips() {
   const { t } = useTranslation(['settings', 'quran']);
   const dispatch = useAppDispatch();
   return (

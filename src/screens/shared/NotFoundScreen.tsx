@@ -5,7 +5,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StackScreen } from '../../ui/StackScreen';
 
-/** For a link that leads nowhere. `message` names the cause where the screen knows it. */
+/** For a link that matches no content. `message` names the cause where the screen knows it. */
 export function NotFoundScreen({ title, message }: { title?: string; message?: string }) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();

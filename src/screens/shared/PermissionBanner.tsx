@@ -5,7 +5,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { usePermissionStatus } from './usePermissionStatus';
 
-/** Leads to a missing permission. Renders nothing if none is missing, or if every notification is turned off. */
+/** Prompts for a missing permission. Renders nothing if none is missing or every notification is off. */
 export function PermissionBanner() {
   const { t } = useTranslation('notifications');
   const { status, requestPermission } = usePermissionStatus();

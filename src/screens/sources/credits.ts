@@ -117,7 +117,7 @@ const CREDIT_GROUPS: CreditGroup[] = [
   },
 ];
 
-/** The credits of what this build contains: a missing pinned file takes its credit with it. */
+/** The credits of what this build contains: the credit of a missing pinned file is omitted. */
 export function listCreditGroups(): CreditGroup[] {
   const isBundled: Partial<Record<Credit['id'], boolean>> = {
     elmalili: listEditions().includes('elmalili'),

@@ -53,7 +53,7 @@ export function syncPage({
     dispatch(changesRejected(changes.filter((_change, index) => rejectedIndexes.has(index))));
     dispatch(applyChanges(acknowledgedChanges, receivedChanges));
     dispatch(accountEntitlementReceived(response.entitlement));
-    // A cursor stored ahead of its records would skip them for good after a kill.
+    // A cursor stored ahead of its records would skip them permanently after a kill.
     await flushStorage();
     assertSameSession();
 

@@ -24,7 +24,7 @@ export function subscribeToAdhan(
   let lastAnnouncedId: string | undefined;
 
   /** Returns whether the app, instead of the system, is responsible for this notification's sound. */
-  function announceOnce(notification: PlannedNotification): boolean {
+  function announceAdhanOnce(notification: PlannedNotification): boolean {
     const { id, kind, channel, trigger } = notification;
     if (id === lastAnnouncedId) return true;
     if (kind !== 'prayer' || channel !== 'adhan' || adhanPlayer.isSilentMode()) return false;
@@ -38,11 +38,11 @@ export function subscribeToAdhan(
 
   const unsubscribers = [
     notificationScheduler.setForegroundHandler((notification) =>
-      announceOnce(notification) ? 'listOnly' : 'alert',
+      announceAdhanOnce(notification) ? 'listOnly' : 'alert',
     ),
     subscribeToMinutes(services, (timestamp) => {
       const adhan = findDueAdhan(selectPlanInput(store.getState(), timestamp, getSupportedTimeZone(clock)));
-      if (adhan) announceOnce(adhan);
+      if (adhan) announceAdhanOnce(adhan);
     }),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

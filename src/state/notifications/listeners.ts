@@ -9,12 +9,12 @@ export function startNotificationListeners(store: AppStore, services: Services):
   const { clock, lifecycle } = services;
   let plannedTimeZone: string;
 
-  function reschedule(): void {
+  function rescheduleNotifications(): void {
     plannedTimeZone = clock.getTimeZone();
     void store.dispatch(syncNotifications());
   }
 
-  reschedule();
+  rescheduleNotifications();
   observeState(
     store,
     (state) => [
@@ -25,10 +25,10 @@ export function startNotificationListeners(store: AppStore, services: Services):
       state.prayerAlerts.byId,
       state.dailyAlerts.byId,
     ],
-    reschedule,
+    rescheduleNotifications,
   );
   // This also covers a permission that was changed in the system settings.
-  lifecycle.subscribe((isForeground) => isForeground && reschedule());
+  lifecycle.subscribe((isForeground) => isForeground && rescheduleNotifications());
   // React Native has no event for a change of time zone.
-  subscribeToMinutes(services, () => clock.getTimeZone() !== plannedTimeZone && reschedule());
+  subscribeToMinutes(services, () => clock.getTimeZone() !== plannedTimeZone && rescheduleNotifications());
 }

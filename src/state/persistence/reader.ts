@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../services/types';
 
 const RETRY_DELAYS_MS = [100, 400];
 
-/** Storage answered, but repeatedly with a value that cannot be decoded. */
+/** Storage repeatedly returned a value that cannot be decoded. */
 export class CorruptValueError extends Error {
   constructor(
     readonly key: string,

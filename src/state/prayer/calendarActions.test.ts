@@ -19,7 +19,7 @@ const SERVED_TIMES = {
   maghrib: '18:05',
   isha: '19:06',
 };
-const PROVINCE_CENTRES = ['01', '02', '03', '04', '05', '06'].map((code) => listDistricts(code)[0]);
+const PROVINCE_CENTERS = ['01', '02', '03', '04', '05', '06'].map((code) => listDistricts(code)[0]);
 
 let api;
 
@@ -101,7 +101,7 @@ describe('downloading', () => {
   test("a response that arrives after a change of region does not become the new region's times", async () => {
     const { store } = await launchApp({ dayCount: 0 });
     const download = store.dispatch(refreshCalendar());
-    store.dispatch(setListedRegion(PROVINCE_CENTRES[0]));
+    store.dispatch(setListedRegion(PROVINCE_CENTERS[0]));
     await download;
     expect(getDay(store)).toBeUndefined();
   });
@@ -158,14 +158,14 @@ describe('computed times for a district', () => {
 describe('stored calendars', () => {
   test('a calendar survives a change of region and back without a request', async () => {
     const { store } = await launchApp();
-    await visitRegions(store, [PROVINCE_CENTRES[0]]);
+    await visitRegions(store, [PROVINCE_CENTERS[0]]);
     store.dispatch(setListedRegion(USKUDAR));
     expect(getDay(store)).toMatchObject({ regionId: '9541', source: 'official' });
   });
 
   test('their number is bounded', async () => {
     const { store } = await launchApp();
-    await visitRegions(store, PROVINCE_CENTRES);
+    await visitRegions(store, PROVINCE_CENTERS);
     expect(store.getState().calendars.recent).toHaveLength(MAX_CALENDAR_COUNT);
   });
 
@@ -174,7 +174,7 @@ describe('stored calendars', () => {
     startPrayerListeners(store, services);
     await visitRegions(
       store,
-      PROVINCE_CENTRES.flatMap((region) => [region, USKUDAR]),
+      PROVINCE_CENTERS.flatMap((region) => [region, USKUDAR]),
     );
     expect(api.requestUrls.filter((url) => url.includes('9541'))).toEqual([]);
   });

@@ -22,7 +22,7 @@ function downloadCalendar(calendarId: string, today: IsoDate): AppThunk<Promise<
   };
 }
 
-/** Downloads the region's calendar if it is running out, or if `force` is set. A failure keeps the stored days. */
+/** Downloads the region's calendar if it needs a refresh or `force` is set. A failure keeps the stored days. */
 export function refreshCalendar({ force = false } = {}): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, getState, context) => {
     const region = selectRegion(getState());

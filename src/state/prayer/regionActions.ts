@@ -36,7 +36,7 @@ export function locateDevice(): AppThunk<Promise<PositionFailure | null>> {
   return async (dispatch, getState, { services }) => {
     const previous = selectRegion(getState());
     const position = await services.location.getPosition();
-    // The user picked from the list while waiting, and that choice stands.
+    // A region picked from the list during the request takes precedence.
     if (selectRegion(getState())?.id !== previous?.id) return null;
     if (!position.ok) return position.failure;
 

@@ -1,6 +1,6 @@
 import { createFakeServices, relaunchStore } from '../../../test/support/fakeServices';
 import { createRecordTable } from '../../../test/support/seedData';
-import { addToTally, completeOne, QADA_PRAYERS } from '../../domain/qada/tally';
+import { addToTally, completeOnePrayer, QADA_PRAYERS } from '../../domain/qada/tally';
 import { loadStore } from '../store';
 import { qada, selectQadaTally, selectQadaTotal } from './qada';
 import { updateQada } from './qadaActions';
@@ -47,7 +47,7 @@ test('undo reverts every prayer of a span', async () => {
 
 test('undo keeps a later change', async () => {
   const { store } = await createStore([{ id: 'asr', owed: 10, completed: 0 }]);
-  const undo = store.dispatch(updateQada(['asr'], completeOne));
+  const undo = store.dispatch(updateQada(['asr'], completeOnePrayer));
   store.dispatch(addOwed(['asr'], 100));
   store.dispatch(undo);
   expect(selectQadaTally(store.getState(), 'asr')).toMatchObject({ owed: 110, completed: 0 });

@@ -2,7 +2,7 @@ import type { Services } from '../../services/types';
 import type { AppStore } from '../types';
 import { refreshStoreEntitlement } from './billingActions';
 
-/** Picks up renewals and refunds at launch and on each return to the foreground. */
+/** Fetches renewals and refunds at launch and on each return to the foreground. */
 export function startSubscriptionListeners(store: AppStore, { lifecycle }: Services): void {
   void store.dispatch(refreshStoreEntitlement());
   lifecycle.subscribe((isForeground) => {

@@ -6,10 +6,10 @@ import { publishWidgets } from './publishWidgets';
 
 /** Publishes at launch, in the foreground, and after a change of settings or times. */
 export function startWidgetListeners(store: AppStore, { lifecycle }: Services): void {
-  const publish = () => void store.dispatch(publishWidgets());
-  publish();
-  observeState(store, (state) => [state.settings, selectTimesSource(state)], publish);
+  const refreshWidgets = () => void store.dispatch(publishWidgets());
+  refreshWidgets();
+  observeState(store, (state) => [state.settings, selectTimesSource(state)], refreshWidgets);
   lifecycle.subscribe((isForeground) => {
-    if (isForeground) publish();
+    if (isForeground) refreshWidgets();
   });
 }

@@ -19,8 +19,8 @@ export function setUpCalendarFixture() {
         { clock, calendarSource },
       );
       servers.push(server);
-      const get = (path, headers = {}) => fetch(server.url + path, { headers });
-      return { ...server, get, getJson: async (path) => (await get(path)).json() };
+      const fetchPath = (path, headers = {}) => fetch(server.url + path, { headers });
+      return { ...server, fetchPath, getJson: async (path) => (await fetchPath(path)).json() };
     },
   };
 

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/Text';
 export const LATIN_FONT_SIZE = 15;
 const CUSTOM_TEXT_FONT_SIZE = 17;
 // A final small meem overhangs its word by up to 0.24 em, and native text clips at its own bounds.
-// The padding makes room for it, and the negative margin restores the normal word spacing.
+// The padding contains the overhang, and the negative margin restores the normal word spacing.
 const ARABIC_PADDING = 9;
 const ARABIC_MARGIN = -5;
 

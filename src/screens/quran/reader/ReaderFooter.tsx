@@ -40,7 +40,7 @@ function NextJuzRow({ currentJuz }: { currentJuz: number }) {
   );
 }
 
-/** Leads to the next surah or juz. The first follows the last. */
+/** Links to the next surah or juz. The first follows the last. */
 export function ReaderFooter({ scope, minHeight }: { scope: VerseScope; minHeight: number }) {
   return (
     <View style={[styles.footer, { minHeight }]}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { useTheme } from '../../../ui/theme/context';
 
-/** Floats over a reader that has resumed, until the user reads on. */
+/** Floats over a reader that has resumed, until the reading position changes. */
 export function RestartButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation('quran');
   const { palette } = useTheme();

@@ -89,7 +89,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
             <ListAd />
           </View>
         }
-        // The time picker is a React child of this list, which would otherwise swallow its first tap.
+        // The time picker is a React child of this list, which would otherwise intercept its first tap.
         keyboardShouldPersistTaps="handled"
       />
     </StackScreen>

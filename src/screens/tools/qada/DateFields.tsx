@@ -6,7 +6,7 @@ import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 
-// Leaves room for stray spaces around a pasted year.
+// Allows for whitespace around a pasted year.
 const MAX_PART_LENGTH = 8;
 
 interface DateFieldsProps {

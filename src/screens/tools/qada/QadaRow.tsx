@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   addToTally,
-  completeOne,
+  completeOnePrayer,
   getCompletedFraction,
   QADA_COUNT_RANGE,
   type QadaPrayer,
@@ -83,7 +83,7 @@ export function QadaRow({ prayer, onUpdate, onEdit }: QadaRowProps) {
           label={t('qada.complete')}
           aria-label={t('qada.completeLabel', { prayer: name })}
           disabled={tally.owed === 0}
-          onPress={() => updateAndAnnounce(completeOne)}
+          onPress={() => updateAndAnnounce(completeOnePrayer)}
           style={[styles.complete, isStacked && styles.stretched]}
         />
       </View>

@@ -23,7 +23,7 @@ export function RamadanScreen() {
   const dates = listHijriMonthDates(month);
   const firstDate = toCivilDate({ ...month, day: 1 });
   const days = useAppSelector((state) => selectPrayerDays(state, firstDate, dates.length));
-  // A calendar is downloaded from the current date on, so past days may be absent for good.
+  // A calendar is downloaded from the current date on, so past days may be permanently absent.
   const lacksUpcomingDays = dates.some((date) => date >= today && !days.some((day) => day.date === date));
 
   return (

@@ -37,7 +37,7 @@ interface IosWidgetProps {
 
 /**
  * Babel replaces this function with its source text, which the widget extension evaluates on its own.
- * It can use only its parameters and the names that @expo/ui exports, so its helpers are nested in it.
+ * It can use only its parameters and the names that @expo/ui exports, so its functions are nested in it.
  */
 export function IosWidget({ content }: IosWidgetProps, widgetEnvironment: WidgetEnvironment) {
   'widget';
@@ -165,7 +165,7 @@ export function IosWidget({ content }: IosWidgetProps, widgetEnvironment: Widget
 
   function renderVerse({ title, arabic, meaning, reference }: VerseEntry) {
     if (isLockScreen) {
-      // A verse is never cut short: one that does not fit is represented by its reference.
+      // A verse is never truncated: one that does not fit is represented by its reference.
       const text = meaning || arabic;
       return (
         <VStack spacing={0}>
