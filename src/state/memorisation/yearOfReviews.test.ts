@@ -88,24 +88,39 @@ beforeAll(async () => {
 
 beforeEach(() => expect.hasAssertions());
 
-test('Good multiplies the interval by the previous ease, then raises the ease', () => {
+test('Good multiplies the interval by the previous ease', () => {
   for (const { before, after } of listReviews('good')) {
     const product = (before.intervalDays * Math.round(before.ease * 100)) / 100;
     expect(after.intervalDays).toBe(Math.min(365, Math.max(1, Math.round(product))));
+  }
+});
+
+test('Good raises the ease by 0.1', () => {
+  for (const { before, after } of listReviews('good')) {
     expect(after.ease).toBeCloseTo(Math.min(3, before.ease + 0.1));
   }
 });
 
-test('Hard multiplies the interval by 1.2 and lowers the ease by 0.15', () => {
+test('Hard multiplies the interval by 1.2', () => {
   for (const { before, after } of listReviews('hard')) {
     expect(after.intervalDays).toBe(Math.min(365, Math.max(1, Math.round(before.intervalDays * 1.2))));
+  }
+});
+
+test('Hard lowers the ease by 0.15', () => {
+  for (const { before, after } of listReviews('hard')) {
     expect(after.ease).toBeCloseTo(Math.max(1.3, before.ease - 0.15));
   }
 });
 
-test('Again resets the interval and lowers the ease by 0.2', () => {
-  for (const { before, after } of listReviews('again')) {
+test('Again resets the interval', () => {
+  for (const { after } of listReviews('again')) {
     expect(after.intervalDays).toBe(1);
+  }
+});
+
+test('Again lowers the ease by 0.2', () => {
+  for (const { before, after } of listReviews('again')) {
     expect(after.ease).toBeCloseTo(Math.max(1.3, before.ease - 0.2));
   }
 });
