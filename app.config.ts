@@ -12,11 +12,13 @@ const ADHAN_SOUND_PATH = './assets/content/adhan/adhan_short.wav';
 const NATIVE_SOUND_DIRECTORIES = { android: 'app/src/main/res/raw', ios: 'Vird' };
 
 // The share sheet's "Save Image" action terminates an app that has no photo library description.
+// App Store Connect rejects one without a motion description, because expo-location links CoreMotion.
 const IOS_STRINGS = {
   tr: {
     CFBundleDisplayName: 'Vird',
     NSLocationWhenInUseUsageDescription:
       'Konumunuz yalnızca namaz vakitlerini ve kıbleyi bulmak için kullanılır ve telefonunuzdan çıkmaz.',
+    NSMotionUsageDescription: 'Vird hareket verilerinizi okumaz ve saklamaz.',
     NSPhotoLibraryAddUsageDescription:
       'Bu izin yalnızca seçtiğiniz görseli fotoğraflarınıza kaydetmek için kullanılır.',
   },
@@ -24,6 +26,7 @@ const IOS_STRINGS = {
     CFBundleDisplayName: 'وِرد',
     NSLocationWhenInUseUsageDescription:
       'يُستخدم موقعك لتحديد مواقيت الصلاة واتجاه القبلة فقط، ولا يغادر هاتفك.',
+    NSMotionUsageDescription: 'لا يقرأ وِرد بيانات حركتك ولا يحفظها.',
     NSPhotoLibraryAddUsageDescription: 'يُستخدم هذا الإذن فقط لحفظ الصورة التي تختارها في صورك.',
   },
 };
@@ -86,7 +89,7 @@ export default function createConfig(): ExpoConfig {
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
-        ...IOS_STRINGS.tr,
+        NSPhotoLibraryAddUsageDescription: IOS_STRINGS.tr.NSPhotoLibraryAddUsageDescription,
         CFBundleDevelopmentRegion: 'tr',
         RCTAsyncStorageExcludeFromBackup: false,
       },
@@ -117,7 +120,7 @@ export default function createConfig(): ExpoConfig {
           locationWhenInUsePermission: IOS_STRINGS.tr.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: IOS_STRINGS.tr.NSMotionUsageDescription,
         },
       ],
       [

@@ -19,6 +19,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
 ];
 
