@@ -36,6 +36,16 @@ test.each([
   expect(await listPending('prayer')).toMatchObject(Array(35).fill(expectedFields));
 });
 
+test('a new edition updates every scheduled daily verse', async () => {
+  const { store, listPending } = await startFixture({
+    dailyAlerts: createRecordTable([{ id: 'verse', enabled: true, time: '09:00' }]),
+  });
+  store.dispatch(settingsChanged({ meaningEdition: 'rowwad' }));
+  expect(await listPending('daily')).toMatchObject(
+    Array(7).fill({ body: expect.stringContaining('Rowwad') }),
+  );
+});
+
 test('a downloaded calendar is scheduled', async () => {
   const { store, listPending } = await startFixture(createPrayerSlices({ dayCount: 0 }));
   store.dispatch(calendarStored(createSeedCalendar(USKUDAR, '2027-01-07', 30)));

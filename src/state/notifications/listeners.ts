@@ -20,6 +20,7 @@ export function startNotificationListeners(store: AppStore, services: Services):
     (state) => [
       selectTimesSource(state),
       state.settings.language,
+      state.settings.meaningEdition,
       state.settings.adhanMuted,
       state.reminders.byId,
       state.prayerAlerts.byId,
