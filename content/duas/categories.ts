@@ -35,7 +35,7 @@ export const CATEGORIES: CategoryEntry[] = [
     items: [{ dhikrId: 'dua:eyyub-sifa' }, { dhikrId: 'dua:beden-afiyeti' }],
   },
   { id: 'prophets', title: { tr: 'Peygamber duaları', ar: 'أدعية الأنبياء' }, entries: PROPHETS_PRAYERS },
-  { id: 'friday', title: { tr: 'Cuma âyetleri', ar: 'آيات الجمعة' }, entries: FRIDAY_VERSES },
+  { id: 'friday', title: { tr: 'Cuma ayetleri', ar: 'آيات الجمعة' }, entries: FRIDAY_VERSES },
   {
     id: 'worship',
     title: { tr: 'Namaz ve ibadet', ar: 'الصلاة والعبادة' },

@@ -98,7 +98,7 @@ export const ROWWAD_REPLACEMENTS: Record<string, string> = {
   '7:160':
     'Onları, her biri ayrı bir topluluk olan on iki boya böldük. Kavmi kendisinden su isteyince Mûsâ’ya, “Asânla taşa vur” diye vahyettik. Taştan on iki pınar fışkırdı; her topluluk su içeceği yeri bildi. Bulutu üzerlerine gölge yaptık, onlara kudret helvası ve bıldırcın indirdik. “Size verdiğimiz rızıkların temiz olanlarından yiyin” (dedik). Onlar bize zulmetmediler; fakat kendilerine zulmediyorlardı.',
   '10:73':
-    'Yine de onu yalanladılar. Biz de onu ve gemide onunla beraber bulunanları kurtardık, onları (yeryüzünde) ötekilerin yerine geçirdik; âyetlerimizi yalanlayanları da suda boğduk. Bak, uyarılanların sonu nasıl oldu!',
+    'Yine de onu yalanladılar. Biz de onu ve gemide onunla beraber bulunanları kurtardık, onları (yeryüzünde) ötekilerin yerine geçirdik; ayetlerimizi yalanlayanları da suda boğduk. Bak, uyarılanların sonu nasıl oldu!',
   '60:6':
     'Andolsun, onlarda sizin için, Allah’ı ve ahiret gününü uman kimseler için güzel bir örnek vardır. Kim yüz çevirirse bilsin ki Allah hiçbir şeye muhtaç değildir, övgüye lâyık olan O’dur.',
   '67:6': 'Rablerini inkâr edenlere cehennem azabı vardır. Orası ne kötü bir varış yeridir!',

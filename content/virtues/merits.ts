@@ -6,7 +6,7 @@ export const MERITS: VirtueEntry[] = [
   {
     surahs: [1],
     arabic: 'الْحَمْدُ لِلَّهِ رَبِّ الْعَالَمِينَ: هِيَ السَّبْعُ الْمَثَانِي، وَالْقُرْآنُ الْعَظِيمُ الَّذِي أُوتِيتُهُ',
-    meaning: 'Fâtiha, tekrar tekrar okunan yedi âyet ve bana verilen yüce Kur’an’dır.',
+    meaning: 'Fâtiha, tekrar tekrar okunan yedi ayet ve bana verilen yüce Kur’an’dır.',
     narration: { collection: 'bukhari', number: 5006, book: 66, chapter: 9, grade: 'sahih' },
   },
   {
@@ -26,13 +26,13 @@ export const MERITS: VirtueEntry[] = [
     arabic:
       'يَا أَبَا الْمُنْذِرِ، أَتَدْرِي أَيُّ آيَةٍ مِنْ كِتَابِ اللَّهِ مَعَكَ أَعْظَمُ؟ قَالَ: قُلْتُ: «اللَّهُ لَا إِلَٰهَ إِلَّا هُوَ الْحَيُّ الْقَيُّومُ». قَالَ: فَضَرَبَ فِي صَدْرِي وَقَالَ: وَاللَّهِ لِيَهْنِكَ الْعِلْمُ أَبَا الْمُنْذِرِ',
     meaning:
-      '(Übey b. Kâ’b anlatıyor: Resûlullah) “Ebü’l-Münzir, Allah’ın kitabından ezberindeki hangi âyet en büyüktür, bilir misin?” diye sordu. “Âyetü’l-Kürsî” dedim. Göğsüme vurdu ve “Vallahi, ilim sana kutlu olsun Ebü’l-Münzir” buyurdu.',
+      '(Übey b. Kâ’b anlatıyor: Resûlullah) “Ebü’l-Münzir, Allah’ın kitabından ezberindeki hangi ayet en büyüktür, bilir misin?” diye sordu. “Âyetü’l-Kürsî” dedim. Göğsüme vurdu ve “Vallahi, ilim sana kutlu olsun Ebü’l-Münzir” buyurdu.',
     narration: { collection: 'muslim', number: 810, book: 6, chapter: 44, grade: 'sahih' },
   },
   {
     surahs: [2],
     arabic: 'مَنْ قَرَأَ بِالْآيَتَيْنِ مِنْ آخِرِ سُورَةِ الْبَقَرَةِ فِي لَيْلَةٍ كَفَتَاهُ',
-    meaning: 'Kim bir gecede Bakara sûresinin son iki âyetini okursa bunlar ona yeter.',
+    meaning: 'Kim bir gecede Bakara sûresinin son iki ayetini okursa bunlar ona yeter.',
     narration: { collection: 'bukhari', number: 5009, book: 66, chapter: 10, grade: 'sahih' },
   },
   {
@@ -62,7 +62,7 @@ export const MERITS: VirtueEntry[] = [
   {
     surahs: [18],
     arabic: 'مَنْ حَفِظَ عَشْرَ آيَاتٍ مِنْ أَوَّلِ سُورَةِ الْكَهْفِ عُصِمَ مِنَ الدَّجَّالِ',
-    meaning: 'Kehf sûresinin başından on âyet ezberleyen, Deccâl’den korunur.',
+    meaning: 'Kehf sûresinin başından on ayet ezberleyen, Deccâl’den korunur.',
     narration: { collection: 'muslim', number: 809, book: 6, chapter: 44, grade: 'sahih' },
   },
   {
@@ -77,7 +77,7 @@ export const MERITS: VirtueEntry[] = [
     surahs: [23],
     arabic: 'أُنْزِلَ عَلَيَّ عَشْرُ آيَاتٍ، مَنْ أَقَامَهُنَّ دَخَلَ الْجَنَّةَ. ثُمَّ قَرَأَ: «قَدْ أَفْلَحَ الْمُؤْمِنُونَ» حَتَّى خَتَمَ عَشْرَ آيَاتٍ',
     meaning:
-      'Resûlullah, “Bana on âyet indirildi; bunların gereğini yerine getiren cennete girer” buyurdu, sonra Mü’minûn sûresinin ilk on âyetini okudu.',
+      'Resûlullah, “Bana on ayet indirildi; bunların gereğini yerine getiren cennete girer” buyurdu, sonra Mü’minûn sûresinin ilk on ayetini okudu.',
     narration: { collection: 'tirmidhi', number: 3173, book: 47, chapter: null, grade: 'weak' },
   },
   {
@@ -90,7 +90,7 @@ export const MERITS: VirtueEntry[] = [
     surahs: [40],
     arabic: 'مَنْ قَرَأَ «حم» الْمُؤْمِنَ إِلَى «إِلَيْهِ الْمَصِيرُ» وَآيَةَ الْكُرْسِيِّ حِينَ يُصْبِحُ حُفِظَ بِهِمَا حَتَّى يُمْسِيَ',
     meaning:
-      'Kim sabahleyin Mü’min sûresinin ilk üç âyetini ve Âyetü’l-Kürsî’yi okursa akşama kadar bunlarla korunur.',
+      'Kim sabahleyin Mü’min sûresinin ilk üç ayetini ve Âyetü’l-Kürsî’yi okursa akşama kadar bunlarla korunur.',
     narration: { collection: 'tirmidhi', number: 2879, book: 45, chapter: null, grade: 'weak' },
   },
   {
@@ -119,7 +119,7 @@ export const MERITS: VirtueEntry[] = [
     surahs: [57, 59, 61, 62, 64],
     arabic: 'أَنَّ النَّبِيَّ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ كَانَ لَا يَنَامُ حَتَّى يَقْرَأَ الْمُسَبِّحَاتِ، وَيَقُولُ: فِيهَا آيَةٌ خَيْرٌ مِنْ أَلْفِ آيَةٍ',
     meaning:
-      'Hz. Peygamber, Müsebbihât’ı okumadan uyumaz ve “Onlarda bin âyetten daha hayırlı bir âyet vardır” derdi.',
+      'Hz. Peygamber, Müsebbihât’ı okumadan uyumaz ve “Onlarda bin ayetten daha hayırlı bir ayet vardır” derdi.',
     narration: { collection: 'tirmidhi', number: 3406, book: 48, chapter: 22, grade: 'hasan' },
     notes: [MUSABBIHAT_NOTE],
   },
@@ -128,14 +128,14 @@ export const MERITS: VirtueEntry[] = [
     arabic:
       'مَنْ قَالَ حِينَ يُصْبِحُ ثَلَاثَ مَرَّاتٍ: أَعُوذُ بِاللَّهِ السَّمِيعِ الْعَلِيمِ مِنَ الشَّيْطَانِ الرَّجِيمِ، وَقَرَأَ ثَلَاثَ آيَاتٍ مِنْ آخِرِ سُورَةِ الْحَشْرِ، وَكَّلَ اللَّهُ بِهِ سَبْعِينَ أَلْفَ مَلَكٍ يُصَلُّونَ عَلَيْهِ حَتَّى يُمْسِيَ',
     meaning:
-      'Kim sabahleyin üç defa “Kovulmuş şeytandan, her şeyi işiten ve bilen Allah’a sığınırım” der ve Haşr sûresinin son üç âyetini okursa Allah, akşama kadar ona dua edecek yetmiş bin melek görevlendirir.',
+      'Kim sabahleyin üç defa “Kovulmuş şeytandan, her şeyi işiten ve bilen Allah’a sığınırım” der ve Haşr sûresinin son üç ayetini okursa Allah, akşama kadar ona dua edecek yetmiş bin melek görevlendirir.',
     narration: { collection: 'tirmidhi', number: 2922, book: 45, chapter: null, grade: 'weak' },
   },
   {
     surahs: [67],
     arabic: 'سُورَةٌ مِنَ الْقُرْآنِ ثَلَاثُونَ آيَةً، تَشْفَعُ لِصَاحِبِهَا حَتَّى يُغْفَرَ لَهُ: «تَبَارَكَ الَّذِي بِيَدِهِ الْمُلْكُ»',
     meaning:
-      'Kur’an’da otuz âyetlik bir sûre vardır ki kendisini okuyana, bağışlanıncaya kadar şefaat eder: Mülk sûresi.',
+      'Kur’an’da otuz ayetlik bir sûre vardır ki kendisini okuyana, bağışlanıncaya kadar şefaat eder: Mülk sûresi.',
     narration: { collection: 'abudawud', number: 1400, book: 6, chapter: 10, grade: 'hasan' },
   },
   {
@@ -197,7 +197,7 @@ export const MERITS: VirtueEntry[] = [
   {
     surahs: [113, 114],
     arabic: 'أَلَمْ تَرَ آيَاتٍ أُنْزِلَتِ اللَّيْلَةَ لَمْ يُرَ مِثْلُهُنَّ قَطُّ؟ «قُلْ أَعُوذُ بِرَبِّ الْفَلَقِ» وَ«قُلْ أَعُوذُ بِرَبِّ النَّاسِ»',
-    meaning: 'Bu gece indirilen, benzeri hiç görülmemiş âyetleri biliyor musun? Felak ve Nâs sûreleri.',
+    meaning: 'Bu gece indirilen, benzeri hiç görülmemiş ayetleri biliyor musun? Felak ve Nâs sûreleri.',
     narration: { collection: 'muslim', number: 814, book: 6, chapter: 46, grade: 'sahih' },
   },
 ];

@@ -8,7 +8,7 @@ export const RECITATIONS: VirtueEntry[] = [
     arabic:
       'اسْتَيْقَظَ رَسُولُ اللَّهِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ، فَجَلَسَ يَمْسَحُ النَّوْمَ عَنْ وَجْهِهِ بِيَدِهِ، ثُمَّ قَرَأَ الْعَشْرَ الْآيَاتِ الْخَوَاتِمَ مِنْ سُورَةِ آلِ عِمْرَانَ',
     meaning:
-      'Resûlullah (gece) uyandı, oturup eliyle yüzünden uykuyu sildi; sonra Âl-i İmrân sûresinin son on âyetini okudu.',
+      'Resûlullah (gece) uyandı, oturup eliyle yüzünden uykuyu sildi; sonra Âl-i İmrân sûresinin son on ayetini okudu.',
     narration: { collection: 'bukhari', number: 183, book: 4, chapter: 36, grade: 'sahih' },
   },
   {
@@ -23,7 +23,7 @@ export const RECITATIONS: VirtueEntry[] = [
     surahs: [5],
     arabic: 'قَامَ النَّبِيُّ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ بِآيَةٍ حَتَّى أَصْبَحَ يُرَدِّدُهَا، وَالْآيَةُ: «إِنْ تُعَذِّبْهُمْ فَإِنَّهُمْ عِبَادُكَ»',
     meaning:
-      'Hz. Peygamber bir gece sabaha kadar namazda tek bir âyeti tekrarladı. Bu, “Onlara azap edersen, onlar senin kullarındır” âyetiydi (Mâide 118).',
+      'Hz. Peygamber bir gece sabaha kadar namazda tek bir ayeti tekrarladı. Bu, “Onlara azap edersen, onlar senin kullarındır” ayetiydi (Mâide 118).',
     narration: { collection: 'ibnmajah', number: 1350, book: 5, chapter: 179, grade: 'hasan' },
   },
   {
@@ -55,7 +55,7 @@ export const RECITATIONS: VirtueEntry[] = [
     surahs: [31, 51],
     arabic: 'كُنَّا نُصَلِّي خَلْفَ النَّبِيِّ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ الظُّهْرَ، فَنَسْمَعُ مِنْهُ الْآيَةَ بَعْدَ الْآيَاتِ مِنْ سُورَةِ لُقْمَانَ وَالذَّارِيَاتِ',
     meaning:
-      'Hz. Peygamber’in arkasında öğle namazını kılar, okuduğu Lokmân ve Zâriyât sûrelerinden ara ara bir âyet işitirdik.',
+      'Hz. Peygamber’in arkasında öğle namazını kılar, okuduğu Lokmân ve Zâriyât sûrelerinden ara ara bir ayet işitirdik.',
     narration: { collection: 'nasai', number: 971, book: 11, chapter: 55, grade: 'weak' },
   },
   {

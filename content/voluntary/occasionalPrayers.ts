@@ -97,7 +97,7 @@ export const OCCASIONAL_PRAYERS: VoluntaryPrayerEntry[] = [
     window: 'anyPermitted',
     rakahs: { tr: '2 veya 4 rekât', ar: 'ركعتان أو أربع' },
     instructions: {
-      tr: 'Bir dileği olan kişi güzelce abdest alıp namazı kılar. Selâmdan sonra Allah’a hamdeder, salavat getirir ve dileğini O’ndan ister.',
+      tr: 'Bir dileği olan kişi güzelce abdest alıp namazı kılar. Selâmdan sonra Allah’a hamdeder, salavât getirir ve dileğini O’ndan ister.',
       ar: 'يحسن صاحب الحاجة الوضوء ويصلّي، فإذا سلّم أثنى على الله وصلّى على نبيّه، ثم سأل الله حاجته.',
     },
     note: {

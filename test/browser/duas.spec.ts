@@ -95,7 +95,7 @@ test('a shared dua carries its text and its source', async ({ page, app }) => {
 
 test('a dua opens in the goal editor', async ({ page, app }) => {
   await app.launch('/duas/borc-duasi');
-  await getButtonContaining(page, 'Hedef yap').click();
+  await getButtonContaining(page, 'Hedeflerime ekle').click();
   await expect(page).toHaveURL(/\/goal\?.*borc-duasi/);
 });
 

@@ -73,7 +73,7 @@ test('Home leads through every due review, and then hides its card', async ({ pa
     '/',
     createMemoSeed([createMemoRecord('surah', '112'), createMemoRecord('dua', 'rabbena-atina')]),
   );
-  await pressButton(page, /2 ezber tekrar bekliyor/);
+  await pressButton(page, /2 ezberin tekrar vakti geldi/);
   await pressButton(page, 'İyi yarın');
   await pressButton(page, 'Sıradaki');
   await expect(page.getByRole('heading', { name: 'Rabbenâ âtinâ' })).toBeVisible();
@@ -128,7 +128,7 @@ test('a juz resumes on the page where it was left', async ({ page, app }) => {
   await launchReview(app, createMemoRecord('juz', '30'));
   await page.getByTestId('next-page').click();
   await pressButton(page, 'Geri');
-  await pressButton(page, /1 ezber tekrar bekliyor/);
+  await pressButton(page, /1 ezberin tekrar vakti geldi/);
   await page.reload();
   await expect(page.getByTestId('review-page')).toHaveText('Sayfa 2 / 23');
 });

@@ -157,7 +157,7 @@ test('onboarding applies the chosen language, and its other steps can be skipped
   await page.getByRole('heading', { name: 'اختر المظهر الذي يناسبك' }).waitFor();
   await pressButtonContaining(page, 'متابعة');
   await pressButtonContaining(page, 'ليس الآن');
-  await pressButtonContaining(page, 'ابدأ وردك');
+  await pressButtonContaining(page, 'ابدأ وِردك');
   await expect(page.getByText('اختر موقعك لعرض المواقيت')).toBeVisible();
 });
 

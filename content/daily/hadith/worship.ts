@@ -30,7 +30,7 @@ export const WORSHIP_HADITH: NarratedEntry[] = [
   },
   {
     arabic: 'مَنْ صَلَّى عَلَيَّ وَاحِدَةً صَلَّى اللَّهُ عَلَيْهِ عَشْرًا',
-    meaning: 'Kim bana bir salavat getirirse Allah ona on kez rahmet eder.',
+    meaning: 'Kim bana bir salavât getirirse Allah ona on kez rahmet eder.',
     narration: { collection: 'muslim', number: 408, book: 4, chapter: 17, grade: 'sahih' },
   },
   {

@@ -24,7 +24,7 @@ export const PROTECTION_ENTRIES: DuaEntry[] = [
     meaning:
       'Peygamber, Rabbinden kendisine indirilene iman etti; müminler de. Her biri Allah’a, meleklerine, kitaplarına ve peygamberlerine iman etti. “O’nun peygamberleri arasında ayrım yapmayız. İşittik ve itaat ettik. Rabbimiz, bağışlamanı dileriz; dönüş sanadır” dediler. Allah hiç kimseyi gücünün yetmediği şeyle yükümlü tutmaz. Herkesin kazandığı iyilik kendi yararına, işlediği kötülük kendi zararınadır. Rabbimiz! Unutur ya da yanılırsak bizi sorumlu tutma. Rabbimiz! Bizden öncekilere yüklediğin gibi bize ağır yük yükleme. Rabbimiz! Gücümüzün yetmeyeceği şeyi bize taşıtma. Bizi affet, bizi bağışla, bize merhamet et. Sen bizim Mevlâmızsın; inkârcılar topluluğuna karşı bize yardım et.',
     note: {
-      tr: 'Bu iki âyetin, geceleyin okuyana yeteceği bildirilmiştir.',
+      tr: 'Bu iki ayetin, geceleyin okuyana yeteceği bildirilmiştir.',
       ar: 'من قرأ هاتين الآيتين في ليلة كفتاه.',
     },
     evidence: {

@@ -117,7 +117,7 @@ export const WORSHIP_ENTRIES: DuaEntry[] = [
       ],
     },
     note: {
-      tr: 'İki rekât nâfile namazdan sonra okunur; “bu iş” derken karar verilecek iş anılır.',
+      tr: 'İki rekât nafile namazdan sonra okunur; “bu iş” derken karar verilecek iş anılır.',
       ar: 'يقال بعد ركعتين من غير الفريضة، ويسمّي الداعي حاجته.',
     },
     keywords: ['karar', 'hayırlısı'],

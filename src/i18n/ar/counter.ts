@@ -37,7 +37,7 @@ export const counter = {
     restart: 'ابدأ من جديد',
     continue: 'تابع',
     restHint: 'تعمل الأزرار بعد أن تتوقف عن اللمس',
-    undo: 'تراجع عن آخر عدّة',
+    undo: 'تراجع عن آخر تسبيحة',
     leave: 'خروج',
   },
   dimmed: { enter: 'تعتيم', hint: 'كل لمسة تُحسب', exit: 'اضغط مطوّلًا لإضاءة الشاشة' },
@@ -50,7 +50,7 @@ export const counter = {
   options: {
     title: 'إعدادات العدّاد',
     textSize: 'حجم الخط',
-    vibrateOnTap: 'اهتزاز مع كل عدّة',
+    vibrateOnTap: 'اهتزاز مع كل تسبيحة',
     vibrateOnLap: 'اهتزاز كل ٣٣',
     vibrateOnTarget: 'اهتزاز عند الهدف',
     clickSound: 'صوت المسبحة',

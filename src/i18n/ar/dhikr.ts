@@ -22,7 +22,7 @@ export const dhikr = {
   },
   free: {
     title: 'العدّاد الحر',
-    custom: 'آخَر',
+    custom: 'مخصّص',
     record: 'تسجيل ذكر',
     name: 'اسم الذكر (اختياري)',
     nameHint: 'يُحفظ في السجل بهذا الاسم عند إنهائه.',
@@ -66,7 +66,7 @@ export const dhikr = {
     today: 'اليوم',
     week: 'هذا الأسبوع',
     total: 'المجموع',
-    byDhikr: 'حسب الذكر',
+    byDhikr: 'بحسب الذكر',
     period: 'المدة',
     periods: { today: 'اليوم', week: 'الأسبوع', month: 'الشهر', all: 'الكل' },
     emptyPeriod: 'لا أذكار في هذه المدة',

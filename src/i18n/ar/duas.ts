@@ -53,7 +53,7 @@ export const duas = {
     count: 'ابدأ العدّ، الهدف {{target, number}}',
     source: 'المصدر',
     openInQuran: 'افتح السورة',
-    addGoal: 'اجعله هدفًا',
+    addGoal: 'أضفه إلى أهدافي',
     editGoal: 'تعديل الهدف',
     memorise: 'ابدأ حفظه',
     next: 'التالي',

@@ -80,7 +80,7 @@ export const memorisation = {
     freeLimit: 'تتيح النسخة المجانية {{limit, number}} محفوظات في وقت واحد، ولا يُحسب منها المتوقف مؤقتًا.',
   },
   add: {
-    title: 'إضافة محفوظ',
+    title: 'إضافة نص للحفظ',
     source: 'نوع النص',
     search: { surah: 'ابحث عن سورة', juz: 'رقم الجزء', ashir: 'ابحث عن مقطع أو سورة', dua: 'ابحث عن دعاء' },
     noMatchTitle: 'لا نتائج',
@@ -93,7 +93,7 @@ export const memorisation = {
     alreadyActive: 'هذا النص في قائمة حفظك.',
     alreadyPaused: 'أوقفت حفظ هذا النص مؤقتًا، ويمكنك المتابعة من مستواك.',
     confirm: 'أضف إلى الحفظ',
-    open: 'افتح المحفوظ',
+    open: 'افتح النص',
     added: 'أُضيف إلى قائمة حفظك',
     start: 'ابدأ',
   },

@@ -139,7 +139,7 @@ export const prayer = {
     listed: 'اختير من القائمة',
     provinceCalendar:
       'لا تصدر رئاسة الشؤون الدينية تقويمًا خاصًا بمنطقة {{district}}، فيُعتمد تقويم مركز {{province}}.',
-    calculation: 'الحساب',
+    calculation: 'حساب المواقيت',
     method: 'طريقة الحساب',
     recommended: 'المقترحة لهذا البلد',
     asr: 'وقت العصر',
@@ -181,7 +181,7 @@ export const prayer = {
     skipAll: 'تخطّي الكل',
     skip: 'ليس الآن',
     next: 'متابعة',
-    finish: 'ابدأ وردك',
+    finish: 'ابدأ وِردك',
     features: { dhikr: 'الذكر', quran: 'القرآن', duas: 'الأدعية', times: 'المواقيت' },
     chooseFromList: 'الاختيار من القائمة',
     language: { title: 'مرحبًا بك في وِرد', message: 'لا يحتاج إلى حساب، ويعمل دون إنترنت.' },

@@ -33,7 +33,7 @@ export const settings = {
       Memorisation: { title: 'الحفظ', subtitle: 'مراجعة السور والآيات والأدعية' },
       Statistics: { title: 'الإحصاءات', subtitle: 'رسوم السنة وملخصها' },
       PrayerSettings: { title: 'إعدادات المواقيت', subtitle: 'الموقع وطريقة الحساب' },
-      AdhanSettings: { title: 'الأذان والإشعارات', subtitle: 'الصوت والتنبيه لكل صلاة' },
+      AdhanSettings: { title: 'الأذان والإشعارات', subtitle: 'الصوت والتذكير لكل صلاة' },
       Settings: { title: 'الإعدادات', subtitle: 'اللغة والمظهر والقراءة والعدّاد' },
       Account: { title: 'الحساب', subtitle: 'بياناتك معك في كل هاتف' },
       Sources: { title: 'المصادر', subtitle: 'النصوص والترجمات والروايات' },

@@ -117,7 +117,7 @@ export const tools = {
     eidDate: 'عيد الفطر: {{date}}',
   },
   voluntary: {
-    title: 'صلوات النوافل',
+    title: 'النوافل',
     timed: 'نوافل لها وقت',
     untimed: 'نوافل أخرى',
     now: 'الآن',

@@ -31,7 +31,7 @@ export const counter = {
     unnamed: 'zikir',
     restart: 'Baştan başla',
     continue: 'Devam et',
-    restHint: 'Eliniz dinlenince düğmeler açılır',
+    restHint: 'Dokunmayı bırakınca düğmeler açılır',
     undo: 'Son sayımı geri al',
     leave: 'Çık',
   },

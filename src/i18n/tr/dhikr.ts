@@ -10,7 +10,7 @@ export const dhikr = {
   commonDhikrs: 'Sık okunan zikirler',
   picker: {
     title: 'Zikir seçin',
-    search: 'Ara ya da ad yaz',
+    search: 'Zikir ara ya da yaz',
     group: 'Tür',
     groups: { common: 'Zikir', duas: 'Dua', surahs: 'Sûre', names: 'Esmâ' },
     useName: 'Bu adla kendi zikrinizi ekleyin',

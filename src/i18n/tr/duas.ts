@@ -33,7 +33,7 @@ export const duas = {
     count: 'Say · hedef {{target, number}}',
     source: 'Kaynak',
     openInQuran: 'Sûrede aç',
-    addGoal: 'Hedef yap',
+    addGoal: 'Hedeflerime ekle',
     editGoal: 'Hedefi düzenle',
     memorise: 'Ezberle',
     next: 'Sıradaki',

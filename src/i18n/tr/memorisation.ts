@@ -12,7 +12,7 @@ export const memorisation = {
   dayCount: '{{count, number}} gün',
   verseCount: '{{count, number}} ayet',
   reviewCount: '{{count, number}} tekrar',
-  dueCount: '{{count, number}} ezber tekrar bekliyor',
+  dueCount: '{{count, number}} ezberin tekrar vakti geldi',
   firstInQueue: 'Sırada: {{title}}',
   nextReview: 'Sonraki tekrar: {{date}}',
   hidden: {
@@ -30,7 +30,7 @@ export const memorisation = {
     },
   },
   list: {
-    emptyTitle: 'Az az, unutmadan ezberleyin',
+    emptyTitle: 'Azar azar, kalıcı ezberleyin',
     emptyMessage: 'Bir metin seçin. Siz öğrendikçe kelimeler gizlenir, tekrarların arası açılır.',
     suggestions: 'Başlamak için',
     nothingDue: 'Bugün bekleyen tekrar yok',
@@ -43,7 +43,7 @@ export const memorisation = {
     resume: 'Ezbere devam et',
     deleted: 'Silindi: {{title}}',
     freeLimit:
-      'Ücretsiz sürümde aynı anda {{limit, number}} ezber yürütebilirsiniz. Ara verdikleriniz sayılmaz.',
+      'Ücretsiz sürümde aynı anda {{limit, number}} metin ezberleyebilirsiniz. Ara verdikleriniz sayılmaz.',
   },
   add: {
     title: 'Ezber ekle',
@@ -90,7 +90,7 @@ export const memorisation = {
     hint: 'Alıştırma, tekrar takviminizi değiştirmez. Dilediğiniz seviyeyi deneyin.',
     level: 'Alıştırma seviyesi',
   },
-  result: { saved: 'Tekrar kaydedildi', levelRaised: 'Mâşallah! {{level}}', next: 'Sıradaki' },
+  result: { saved: 'Tekrarınız kaydedildi', levelRaised: 'Mâşallah! {{level}}', next: 'Sıradaki' },
   notFound: {
     record: 'Bu ezber listenizde yok; silinmiş olabilir.',
     text: 'Bağlantıdaki sûre, cüz, ayet aralığı ya da dua bulunamadı.',

@@ -92,7 +92,7 @@ export const notifications = {
     stepRemoved: 'Adım çıkarıldı',
     saved: 'Kaydedildi. İlk bildirim {{duration}} sonra.',
     savedBlocked: 'Kaydedildi. Bildirimin gelmesi için izin vermeniz gerekiyor.',
-    savedDisabled: 'Kaydedildi. Bildirimi kapalı.',
+    savedDisabled: 'Kaydedildi. Bildirim gönderilmeyecek.',
     deleted: { reminder: 'Hatırlatıcı silindi', routine: 'Rutin silindi' },
     missingMessage: 'Bu hatırlatıcı ya da rutin silinmiş olabilir.',
     errors: {
@@ -119,7 +119,7 @@ export const notifications = {
   },
   adhan: {
     title: 'Ezan ve bildirimler',
-    summary: 'Her vakit için ses, dakika ve hatırlatma',
+    summary: 'Her vakit için ses ve hatırlatma',
     sound: 'Ezan sesi',
     soundOn: 'Telefon sessizdeyken çalmaz',
     soundOff: 'Vakit bildirimleri sessiz gelir',

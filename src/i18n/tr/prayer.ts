@@ -58,7 +58,7 @@ export const prayer = {
   },
   home: {
     until: {
-      imsak: 'İmsaka kalan',
+      imsak: 'İmsake kalan',
       sunrise: 'Güneşin doğmasına kalan',
       dhuhr: 'Öğleye kalan',
       asr: 'İkindiye kalan',

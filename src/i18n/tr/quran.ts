@@ -5,7 +5,7 @@ export const quran = {
   revelation: { meccan: 'Mekkî', medinan: 'Medenî' },
   verseCount: '{{count, number}}\u00A0ayet',
   juzNumber: '{{juz, number}}. cüz',
-  hizbNumber: '{{hizb, number}}. hizb',
+  hizbNumber: '{{hizb, number}}. hizip',
   pageNumber: 'sayfa {{page, number}}',
   shortPageNumber: 's. {{page, number}}',
   juzSurahs: '{{juz, number}}. cüzün sûreleri',

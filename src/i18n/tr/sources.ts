@@ -14,7 +14,7 @@ export const sources = {
     names: 'Esmâ-i Hüsnâ',
     dailyHadith: 'Günün hadisleri',
     virtues: 'Sûrelerin faziletleri',
-    prayers: 'Nâfile namazlar ve kerâhat',
+    prayers: 'Nafile namazlar ve kerahat',
   },
   creditGroups: {
     quran: 'Kur’an-ı Kerîm',
@@ -52,7 +52,7 @@ export const sources = {
     modelTexts: {
       title: 'Yapay zekâ ile yazılanlar',
       description:
-        'Başlıklar, notlar, Esmâ-i Hüsnâ’nın anlamları ve nâfile namaz tarifleri de bir modelle yazılmıştır. Meallerdeki hatalı ayetleri yine bir model belirlemiştir; gözden kaçanlar olabilir.',
+        'Başlıklar, notlar, Esmâ-i Hüsnâ’nın anlamları ve nafile namaz tarifleri de bir modelle yazılmıştır. Meallerdeki hatalı ayetleri yine bir model belirlemiştir; gözden kaçanlar olabilir.',
     },
     readings: {
       title: 'Okunuşlar',

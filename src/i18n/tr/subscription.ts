@@ -48,9 +48,9 @@ export const subscription = {
     total: 'toplam zikir',
     ringLegend: 'Her altın boncuk, zikirle geçen bir hafta',
     figures: {
-      activeDayCount: 'Zikirli gün',
+      activeDayCount: 'Zikir çekilen gün',
       longestStreak: 'En uzun seri (gün)',
-      activeDayAverage: 'Zikirli gün başına',
+      activeDayAverage: 'Zikir günü başına',
       sessionCount: 'Tamamlanan sayım',
     },
     months: 'Aylara göre',

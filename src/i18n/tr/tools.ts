@@ -54,7 +54,7 @@ export const tools = {
     turn: { left: 'Sola dönün', right: 'Sağa dönün', aligned: 'Kıbleye dönüksünüz' },
     fromNorth: 'Kuzeyden saat yönünde {{degrees, number}}°',
     holdFlat: 'Telefonu yere paralel, metalden uzak tutun.',
-    calibrate: 'Pusula şaşıyor olabilir. Telefonla havada birkaç kez sekiz çizin.',
+    calibrate: 'Pusula sapıyor olabilir. Telefonla havada birkaç kez sekiz çizin.',
     failure: {
       denied: 'Pusulanın çalışması için konum izni gerekiyor.',
       noPosition: 'Pusula için telefonun konum hizmetini açın. Şimdilik çizimin üstü kuzeyi gösteriyor.',
