@@ -11,7 +11,7 @@ const ITEMS = [
   { name: 'reading', icon: 'bookmark-outline' },
   { name: 'reminders', icon: 'bell-outline' },
   { name: 'prayer', icon: 'mosque' },
-  { name: 'qada', icon: 'history' },
+  { name: 'qada', icon: 'format-list-checks' },
 ] as const;
 const MIN_ITEM_WIDTH = 140;
 

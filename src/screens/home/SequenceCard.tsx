@@ -31,7 +31,7 @@ const DAILY_LISTS: Record<PrayerName, SequenceId | null> = {
 const ICONS: Record<SequenceId, IconName> = {
   tesbihat: 'beads',
   morning: 'weather-sunset-up',
-  evening: 'weather-sunset-down',
+  evening: 'weather-night',
 };
 
 /** This prayer time's guided sequences, with their progress. */

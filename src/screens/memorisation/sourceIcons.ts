@@ -4,7 +4,7 @@ import type { IconName } from '../../ui/Icon';
 export const SOURCE_ICONS: Record<MemoSource, IconName> = {
   surah: 'book-open-page-variant',
   juz: 'bookshelf',
-  ashir: 'star-four-points',
+  ashir: 'text-box-outline',
   dua: 'open-hands',
   custom: 'feather',
 };

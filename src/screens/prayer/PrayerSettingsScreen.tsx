@@ -45,7 +45,7 @@ export function PrayerSettingsScreen({ navigation }: ScreenProps<'PrayerSettings
             />
           )}
           <Row
-            icon="bell-ring"
+            icon="volume-high"
             title={t('settings.adhan')}
             onPress={() => navigation.navigate('AdhanSettings')}
           />

@@ -79,7 +79,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
             <SectionHeader title={t('daily.title')} />
             <ListCard>
               <Row
-                icon="mosque"
+                icon="volume-high"
                 title={t('adhan.title')}
                 subtitle={t('adhan.summary')}
                 onPress={() => navigation.navigate('AdhanSettings')}
