@@ -13,7 +13,7 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT,
     permissions: ['clipboard-write'],
-    contextOptions: { reducedMotion: 'reduce' },
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },

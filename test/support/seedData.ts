@@ -6,6 +6,7 @@ import { addDays, getYearMonth, type IsoDate } from '../../src/domain/dates';
 import { FORMAT_VERSION, KEY_PREFIX } from '../../src/state/persistence/format';
 import { encodeTallies } from '../../src/state/persistence/tallyCodec';
 import { MONTH_KEY_PREFIX } from '../../src/state/persistence/tallyStorage';
+import { BLANK_PAGE_PATH } from './previewServer';
 
 // Chromium refuses this port, so the app is offline unless a test gives it a server.
 const UNREACHABLE_API_URL = 'http://127.0.0.1:1';
@@ -83,12 +84,7 @@ export function toStorageEntries({ slices = {}, tallies = [], dev = {}, now }: S
 
 /** Writes `seedData` to the origin's storage from a page that does not start the app. */
 export async function seedStorage(page: Page, seedData: SeedData): Promise<void> {
-  await page.route(
-    '**/seed',
-    (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-    { times: 1 },
-  );
-  await page.goto('/seed');
+  if (!page.url().endsWith(BLANK_PAGE_PATH)) await page.goto(BLANK_PAGE_PATH);
   await page.evaluate(
     (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
     toStorageEntries(seedData),

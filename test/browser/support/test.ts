@@ -1,5 +1,5 @@
 import { test as baseTest } from '@playwright/test';
-import { startPreviewServer } from '../../support/previewServer';
+import { BLANK_PAGE_PATH, startPreviewServer } from '../../support/previewServer';
 import { seedStorage } from '../../support/seedData';
 
 export { expect } from '@playwright/test';
@@ -23,12 +23,17 @@ export function createAppDriver(page) {
   };
 }
 
+async function resetPage(page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.emulateMedia({ colorScheme: 'light', reducedMotion: 'reduce' });
+  await page.goto(BLANK_PAGE_PATH);
+  await page.evaluate(() => localStorage.clear());
+}
+
 export const test = baseTest.extend({
-  // Set PREVIEW_URL to test against a running `npm run dev` instead of dist/preview.
   previewUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter
     async ({}, provide) => {
-      if (process.env.PREVIEW_URL) return provide(process.env.PREVIEW_URL);
       const server = await startPreviewServer();
       await provide(server.url);
       server.close();
@@ -36,5 +41,26 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
+  sharedContexts: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter
+    ({}, provide) => provide([]),
+    { scope: 'worker' },
+  ],
+  // A reused page keeps the compiled bundle, which makes a launch three times cheaper. Tag a test @isolated
+  // if it changes what resetPage cannot restore, such as page.clock.
+  context: async ({ browser, baseURL, sharedContexts }, provide, testInfo) => {
+    const isIsolated = testInfo.tags.includes('@isolated');
+    const context =
+      (isIsolated ? undefined : sharedContexts.pop()) ?? (await browser.newContext({ baseURL }));
+    await provide(context);
+    if (isIsolated || testInfo.status !== 'passed') return context.close();
+    await Promise.all(context.pages().map(resetPage));
+    sharedContexts.push(context);
+  },
+  page: async ({ context, viewport }, provide) => {
+    const page = context.pages()[0] ?? (await context.newPage());
+    await page.setViewportSize(viewport);
+    await provide(page);
+  },
   app: ({ page }, provide) => provide(createAppDriver(page)),
 });
