@@ -6,5 +6,6 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   setupFiles: ['./test/seedPropertyTests.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -23,23 +23,27 @@ test('acceptance 3: killed at 12, the app reopens on the counter at 12', async (
   await expect(reopenedPage.getByTestId('counter-value')).toHaveText('12');
 });
 
-test('taps past the target press nothing until the hand has rested', async ({ app, page, counter }) => {
-  await page.clock.install();
-  await app.launch('/counter/free?target=3');
-  await counter.value.waitFor();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await counter.tapPad(3);
-  const restartButton = page.getByRole('button', { name: 'Baştan başla' });
-  const { x, y } = await restartButton.boundingBox();
-  for (const intervalMs of [50, 50, 2500, 4000, 6000, 6000]) {
-    await page.clock.fastForward(intervalMs);
-    await counter.tapPad(1, { x: x + 60, y: y + 24 });
-  }
-  await expect(restartButton).toBeDisabled();
-  await page.clock.fastForward(12_000);
-  await expect(restartButton).toBeEnabled();
-  await expect(counter.value).toHaveText('3');
-});
+test(
+  'taps past the target press nothing until the hand has rested',
+  { tag: '@isolated' },
+  async ({ app, page, counter }) => {
+    await page.clock.install();
+    await app.launch('/counter/free?target=3');
+    await counter.value.waitFor();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await counter.tapPad(3);
+    const restartButton = page.getByRole('button', { name: 'Baştan başla' });
+    const { x, y } = await restartButton.boundingBox();
+    for (const intervalMs of [50, 50, 2500, 4000, 6000, 6000]) {
+      await page.clock.fastForward(intervalMs);
+      await counter.tapPad(1, { x: x + 60, y: y + 24 });
+    }
+    await expect(restartButton).toBeDisabled();
+    await page.clock.fastForward(12_000);
+    await expect(restartButton).toBeEnabled();
+    await expect(counter.value).toHaveText('3');
+  },
+);
 
 test('continuing counts past the target', async ({ app, counter }) => {
   await app.launch('/counter/free?target=3');

@@ -63,7 +63,7 @@ test('a tap on a long text counts, and scrolling it does not', async ({ app, pag
   await expect(counter.value).toHaveText('3');
 });
 
-test('the tremor guard ignores a double touch', async ({ app, page, counter }) => {
+test('the tremor guard ignores a double touch', { tag: '@isolated' }, async ({ app, page, counter }) => {
   await app.launch(FREE_COUNTER, { slices: { settings: { tremorGuard: true } } });
   await counter.value.waitFor();
   for (const elapsedMs of [0, 80, 600, 700, 1200]) {

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { tr } from '../../src/i18n/tr';
 import { SCREENS } from './screens';
@@ -9,6 +10,9 @@ const VARIANTS = [
   { language: 'tr', theme: 'light', fontScale: 2, viewport: { width: 320, height: 568 } },
   { language: 'ar', theme: 'dark', fontScale: 1, viewport: { width: 390, height: 844 } },
 ];
+
+// The source is evaluated once per test, so the minified one is used.
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 function listMessageKeys(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
@@ -37,6 +41,25 @@ function findOverflowingText() {
     .map((element) => element.textContent);
 }
 
+async function listSeriousViolations(page) {
+  const axe = new AxeBuilder({ page, axeSource: AXE_SOURCE }).setLegacyMode();
+  const { violations } = await axe.options({ resultTypes: ['violations'], reporter: 'no-passes' }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+    );
+}
+
+async function listConsoleErrors(page) {
+  const messages = (await page.consoleMessages()).filter((message) => message.type() === 'error');
+  // Chromium itself logs each request that fails because these tests run without the API.
+  const loggedErrors = messages
+    .map((message) => message.text())
+    .filter((text) => !text.includes('net::ERR_'));
+  return [...loggedErrors, ...(await page.pageErrors()).map(({ message }) => message)];
+}
+
 for (const variant of VARIANTS) {
   test.describe(`${variant.language}, ${variant.theme}, ${variant.viewport.width} wide`, () => {
     test.use({ viewport: variant.viewport });
@@ -45,30 +68,14 @@ for (const variant of VARIANTS) {
       test(`${screen.name} has no console error, raw key, overflow or serious axe finding`, async ({
         page,
       }) => {
-        const errors = [];
-        page.on('pageerror', (error) => errors.push(error.message));
-        page.on('console', (message) => {
-          // Chromium itself logs each request that fails because these tests run without the API.
-          if (message.type() === 'error' && !message.text().includes('net::ERR_'))
-            errors.push(message.text());
-        });
-
+        await Promise.all([page.clearPageErrors(), page.clearConsoleMessages()]);
         await openScreen(page, screen, variant);
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        const seriousViolations = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .flatMap(({ id, nodes }) =>
-            nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
-          );
         const lines = (await page.locator('body').innerText()).split('\n');
 
-        expect.soft(seriousViolations).toEqual([]);
+        expect.soft(await listSeriousViolations(page)).toEqual([]);
         expect.soft(lines.filter(isUntranslated)).toEqual([]);
         expect.soft(await page.evaluate(findOverflowingText)).toEqual([]);
-        expect(errors).toEqual([]);
+        expect(await listConsoleErrors(page)).toEqual([]);
       });
     }
   });

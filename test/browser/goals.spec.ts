@@ -36,7 +36,7 @@ test.describe('a daily goal at 20 yesterday', () => {
     await expectResetGoal(page);
   });
 
-  test('shows 0 when midnight passes on the Zikir tab', async ({ page }) => {
+  test('shows 0 when midnight passes on the Zikir tab', { tag: '@isolated' }, async ({ page }) => {
     await page.clock.fastForward('31:00');
     await expectResetGoal(page);
   });

@@ -61,7 +61,7 @@ for (const [situation, hideHome] of [
   ['on another tab', ({ page }) => page.getByRole('tab', { name: 'Daha' }).click()],
   ['in the background', ({ app }) => app.setDevValue('isForeground', false)],
 ]) {
-  test(`the countdown stops ${situation}`, async ({ page, app }) => {
+  test(`the countdown stops ${situation}`, { tag: '@isolated' }, async ({ page, app }) => {
     await page.clock.install();
     await app.launch('/', { now: AFTERNOON, slices });
     await page.getByRole('timer').waitFor();

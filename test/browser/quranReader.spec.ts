@@ -18,24 +18,25 @@ async function submitAyah(page, text) {
   await page.keyboard.press('Enter');
 }
 
-test('acceptance 1: offline after a fresh install, surah 2 opens with all layers and the meaning can be hidden', async ({
-  page,
-  context,
-}) => {
-  await page.goto('/quran');
-  await page.getByTestId('surah-2').waitFor();
-  await context.setOffline(true);
-  await page.getByTestId('surah-2').click();
+test(
+  'acceptance 1: offline after a fresh install, surah 2 opens with all layers and the meaning can be hidden',
+  { tag: '@isolated' },
+  async ({ page, context }) => {
+    await page.goto('/quran');
+    await page.getByTestId('surah-2').waitFor();
+    await context.setOffline(true);
+    await page.getByTestId('surah-2').click();
 
-  const verse = getVerseItem(page, '2:2');
-  await expect(verse.getByTestId('layer-arabic')).toContainText(getVerse({ surah: 2, ayah: 2 }).arabic);
-  await expect(verse.getByTestId('layer-reading')).toContainText('Zâlikel kitâbü');
-  await expect(verse.getByTestId('layer-meaning')).toHaveText(getVerse({ surah: 2, ayah: 2 }).meaning);
+    const verse = getVerseItem(page, '2:2');
+    await expect(verse.getByTestId('layer-arabic')).toContainText(getVerse({ surah: 2, ayah: 2 }).arabic);
+    await expect(verse.getByTestId('layer-reading')).toContainText('Zâlikel kitâbü');
+    await expect(verse.getByTestId('layer-meaning')).toHaveText(getVerse({ surah: 2, ayah: 2 }).meaning);
 
-  await page.getByRole('checkbox', { name: 'Meal' }).click();
-  await expect(page.getByTestId('layer-meaning')).toHaveCount(0);
-  await expect(verse.getByTestId('layer-reading')).toBeVisible();
-});
+    await page.getByRole('checkbox', { name: 'Meal' }).click();
+    await expect(page.getByTestId('layer-meaning')).toHaveCount(0);
+    await expect(verse.getByTestId('layer-reading')).toBeVisible();
+  },
+);
 
 test.describe('opened at 2:255', () => {
   test.beforeEach(async ({ app, page }) => {
