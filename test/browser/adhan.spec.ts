@@ -149,3 +149,13 @@ test.describe('the whole adhan', () => {
     expect(await app.getDevValue('adhanPlayCount')).toBe(0);
   });
 });
+
+test('an open dialog does not cover the screen that a notification opens', async ({ page, app }) => {
+  await app.launch('/adhan', createNotificationSeed());
+  await deliverDhuhrInBackground(app);
+  await page.getByTestId('prayer-alert-dhuhr').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await tapNotification({ page, app }, DHUHR);
+  await expect(page.getByRole('heading', { name: 'Öğle tesbihatı' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
