@@ -11,8 +11,8 @@ const MESSAGES = {
     unrequested: 'Bu kodu siz istemediyseniz bir şey yapmanız gerekmez.',
   },
   ar: {
-    subject: 'رمز الدخول إلى وِرْد',
-    introduction: 'اكتب هذا الرمز في التطبيق لتسجيل الدخول إلى وِرْد:',
+    subject: 'رمز الدخول إلى وِرد',
+    introduction: 'اكتب هذا الرمز في التطبيق لتسجيل الدخول إلى وِرد:',
     validity: `الرمز صالح لمدة ${toArabicDigits(String(CODE_LIFETIME_MINUTES))} دقائق ولمرة واحدة. لا تشاركه مع أحد.`,
     unrequested: 'إن لم تطلب هذا الرمز فتجاهل هذه الرسالة.',
   },

@@ -100,7 +100,7 @@ describe('a code', () => {
 
   test.each([
     ['tr', 'Vird giriş kodunuz'],
-    ['ar', 'رمز الدخول إلى وِرْد'],
+    ['ar', 'رمز الدخول إلى وِرد'],
   ])('is mailed in language %s', async (language, expectedSubject) => {
     await postSignIn({ email, language });
     expect((await fetchLatestMail(api.urls[0], email)).subject).toBe(expectedSubject);
