@@ -1,9 +1,9 @@
 import { findArabicHighlights, findHighlights, type TextRange } from '../domain/quran/search/fullText';
 import { runSearch, type SearchResult, type VerseHit } from '../domain/quran/search/search';
 import type { SelectableEdition, Verse, VerseMeaning } from '../domain/quran/types';
-import { getVerse, getVerseMeaning, listEditions, listSurahs } from './quran';
+import { getVerse, getVerseMeaning, listEditions, listSurahNameKeys, listSurahs } from './quran';
 
-export interface HitDetails {
+interface HitDetails {
   verse: Verse;
   /** From the edition that matched, which can differ from the preferred one. */
   meaning: VerseMeaning;
@@ -26,7 +26,7 @@ export function preloadSearchIndexes(): void {
 export function searchQuran(query: string, preferredEdition: SelectableEdition): SearchResult {
   return runSearch(query, {
     surahs: listSurahs(),
-    surahNameKeys: require('../../assets/content/quran-search/surah-names.json'),
+    surahNameKeys: listSurahNameKeys(),
     editions: [...new Set([preferredEdition, ...listEditions()])],
     loadIndex: (name) => INDEX_LOADERS[name](),
   });

@@ -5,7 +5,7 @@ const EXCERPT_LENGTH = 120;
 // A pause mark is not a word, so it stays with the word before it.
 const SPACE_BEFORE_WORD = / [^\u06D6-\u06DC\u06E9]/;
 
-export interface ExcerptSpan {
+interface ExcerptSpan {
   text: string;
   isHighlighted: boolean;
 }

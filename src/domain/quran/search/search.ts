@@ -3,7 +3,7 @@ import { findArabicMatches, findMeaningMatches } from './fullText';
 import { resolveReference, type ReferenceResult } from './reference';
 import { foldWords } from './searchKey';
 
-export interface SearchSources {
+interface SearchSources {
   surahs: Surah[];
   surahNameKeys: string[][];
   /** In order of preference. */
