@@ -57,7 +57,15 @@ test('the chapter dialog opens a chapter on another page', async ({ page, app })
 
 test('chapter 100 leads to the closing prayer', async ({ page, app }) => {
   await app.launch('/jawshan?chapter=١٠٠');
-  await page.getByRole('button', { name: 'Sıradaki: Kapanış duası' }).click();
+  const nextButton = page.getByRole('button', { name: 'Sıradaki: Kapanış duası' });
+  // The footer moves as the rows above it are measured, which would cancel a press that is under way.
+  await expect(async () => {
+    await nextButton.scrollIntoViewIfNeeded();
+    const box = await nextButton.boundingBox();
+    await nextButton.click({ trial: true });
+    expect(await nextButton.boundingBox()).toEqual(box);
+  }).toPass();
+  await nextButton.click();
   await expect(getHeading(page, 'Kapanış duası')).toBeInViewport();
 });
 
