@@ -93,10 +93,11 @@ test('a shared dua carries its text and its source', async ({ page, app }) => {
   expect(content).toContain(source);
 });
 
-test('a dua opens in the goal editor', async ({ page, app }) => {
-  await app.launch('/duas/borc-duasi');
+test('a dua with a large count opens in the goal editor as a one-off goal', async ({ page, app }) => {
+  await app.launch('/duas/salat-i-tefriciye');
   await getButtonContaining(page, 'Hedeflerime ekle').click();
-  await expect(page).toHaveURL(/\/goal\?.*borc-duasi/);
+  await expect(page).toHaveURL(/\/goal\?.*salat-i-tefriciye/);
+  await expect(page.getByRole('radio', { name: 'Tek seferlik' })).toBeChecked();
 });
 
 test('a dua can be added to memorisation', async ({ page, app }) => {

@@ -78,6 +78,7 @@ test('in Ramadan it counts down to iftar, and then to the end of suhoor', async 
   await expect(page.getByRole('timer')).toHaveText(/^İftara kalan4:3\d:\d\dİkindiye kalan 2 sa/);
   await app.reopenAt('2027-02-10T22:00+03:00');
   await expect(page.getByRole('timer')).toContainText('Sahurun bitmesine kalan');
+  await expect(page.getByText('Yarın Ramazan’ın 4. günü')).toBeVisible();
 });
 
 test("a holy night's name stays until imsak", async ({ page, app }) => {
