@@ -10,8 +10,8 @@ function seedPosition(id, reader) {
 }
 
 test('continuing opens the saved verse, also after another verse was looked up', async ({ app, page }) => {
-  await app.launch('/quran/29?ayah=57', seedPosition('juz:3', 'juz'));
-  await expectVerseAtTop(page, '29:57');
+  await app.launch('/quran/3?ayah=189', seedPosition('juz:3', 'juz'));
+  await expectVerseAtTop(page, '3:189');
   await page.getByRole('button', { name: 'Geri', exact: true }).click();
   await page.getByRole('tab', { name: 'Kur’an' }).click();
   await page.getByText('Kaldığınız yer: Bakara 255').click();

@@ -6,6 +6,9 @@ import { compareVerseKeys } from '../../../domain/quran/verseKey';
 import { useAppStore } from '../../../state/hooks';
 import { savePosition, selectResumePosition } from '../../../state/quran/positions';
 
+/** FlashList passes other verses on its way to the initial one, which must not count as reading. */
+const LOOKUP_END_DELAY_MS = 1000;
+
 /** Each navigation gives a new request, also when it repeats the previous one. */
 export interface ReaderRequest {
   scope: VerseScope;
@@ -19,8 +22,6 @@ interface Position {
   finished: boolean;
   /** Increases whenever the list must scroll to `verse`. */
   jumpCount: number;
-  /** True at a linked verse, such as the daily verse or a search hit, until the user reads on. */
-  isLookup: boolean;
 }
 
 function findVerseOrFirst(verses: Verse[], key: VerseKey | undefined): Verse {
@@ -29,7 +30,10 @@ function findVerseOrFirst(verses: Verse[], key: VerseKey | undefined): Verse {
   return verse;
 }
 
-/** The verses of a reader and its position among them, which is saved unless it is a lookup. The scope must not change. */
+/**
+ * The verses of a reader and its position among them. The scope must not change. The position is saved on
+ * every change, except during a lookup: a linked verse, such as a search hit, that the user has not left.
+ */
 export function useReaderPosition(request: ReaderRequest) {
   const store = useAppStore();
   const { scope } = request;
@@ -39,21 +43,16 @@ export function useReaderPosition(request: ReaderRequest) {
   const [initialVerse] = useState(() =>
     findVerseOrFirst(verses, request.verse ?? selectResumePosition(store.getState(), scope)),
   );
-  const [position, setPosition] = useState<Position>({
-    verse: initialVerse,
-    finished: false,
-    jumpCount: 0,
-    isLookup: request.verse !== undefined && initialVerse !== verses[0],
-  });
+  const [position, setPosition] = useState<Position>({ verse: initialVerse, finished: false, jumpCount: 0 });
+  const [lookupVerse, setLookupVerse] = useState(initialVerse === verses[0] ? undefined : request.verse);
 
   /** Without `key`, jumps to the first verse. */
   const jumpToVerse = useCallback(
-    (key?: VerseKey, { isLookup = false } = {}) =>
+    (key?: VerseKey) =>
       setPosition(({ jumpCount }) => ({
         verse: findVerseOrFirst(verses, key),
         finished: false,
         jumpCount: jumpCount + 1,
-        isLookup,
       })),
     [verses],
   );
@@ -63,7 +62,7 @@ export function useReaderPosition(request: ReaderRequest) {
       setPosition((previous) =>
         previous.verse === verse && previous.finished === finished
           ? previous
-          : { ...previous, verse, finished, isLookup: previous.isLookup && previous.verse === verse },
+          : { ...previous, verse, finished },
       ),
     [],
   );
@@ -71,13 +70,20 @@ export function useReaderPosition(request: ReaderRequest) {
   const [appliedRequest, setAppliedRequest] = useState(request);
   if (request !== appliedRequest) {
     setAppliedRequest(request);
-    if (request.verse) jumpToVerse(request.verse, { isLookup: true });
+    setLookupVerse(request.verse);
+    if (request.verse) jumpToVerse(request.verse);
   }
 
+  const hasLeftLookupVerse = lookupVerse !== undefined && compareVerseKeys(lookupVerse, position.verse) !== 0;
   useEffect(() => {
-    if (position.isLookup) return;
-    store.dispatch(savePosition(scope, position.verse, { finished: position.finished }));
-  }, [store, scope, position]);
+    if (!hasLeftLookupVerse) return;
+    const timeout = setTimeout(() => setLookupVerse(undefined), LOOKUP_END_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [hasLeftLookupVerse]);
+
+  useEffect(() => {
+    if (!lookupVerse) store.dispatch(savePosition(scope, position.verse, { finished: position.finished }));
+  }, [store, scope, position, lookupVerse]);
 
   const { verse, jumpCount } = position;
   const isJustResumed = request.verse === undefined && verse === initialVerse && verse !== verses[0];
