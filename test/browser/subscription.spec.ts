@@ -69,7 +69,7 @@ test('adding from a dua page at the limit opens the paywall', async ({ page, app
 });
 
 for (const [storeStatus, expectedMessage] of [
-  ['refusing', 'Mağaza işlemi onaylamadı.'],
+  ['refusing', 'Mağaza, işlemi onaylamadı.'],
   ['unreachable', 'Mağazaya ulaşılamadı.'],
 ]) {
   test(`the user stays free and sees an error when the store is ${storeStatus}`, async ({ page, app }) => {

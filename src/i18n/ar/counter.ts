@@ -2,7 +2,7 @@ export const counter = {
   hint: 'المس أي موضع من الشاشة للعدّ',
   countHint: 'يزيد العدّاد واحدًا',
   targetPrefix: 'من',
-  todayPrefix: { counter: 'اليوم', goal: 'هدف، اليوم', dailyGoal: 'هدف يومي، اليوم' },
+  todayPrefix: { counter: 'مجموع اليوم', goal: 'هدف، مجموع اليوم', dailyGoal: 'هدف يومي، مجموع اليوم' },
   undo: 'تراجع',
   volumeKeys: 'زر الصوت',
   finish: 'إنهاء وحفظ',
@@ -58,7 +58,7 @@ export const counter = {
     tremorGuardHint: 'لا تُحسب اللمسة الثانية إذا ارتعشت اليد',
   },
   sequence: {
-    titles: { tesbihat: 'أذكار بعد الصلاة', morning: 'أذكار الصباح', evening: 'أذكار المساء' },
+    titles: { tesbihat: 'الأذكار بعد الصلاة', morning: 'أذكار الصباح', evening: 'أذكار المساء' },
     tesbihatOf: {
       imsak: 'أذكار بعد صلاة الفجر',
       dhuhr: 'أذكار بعد صلاة الظهر',

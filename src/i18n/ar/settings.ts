@@ -31,7 +31,7 @@ export const settings = {
     links: {
       Reminders: { title: 'التذكيرات', subtitle: 'تذكيرات وأوراد يومية' },
       Memorisation: { title: 'الحفظ', subtitle: 'مراجعة السور والآيات والأدعية' },
-      Statistics: { title: 'الإحصاءات', subtitle: 'رسوم السنة وملخصها' },
+      Statistics: { title: 'الإحصاءات', subtitle: 'رسوم بيانية وملخص سنوي' },
       PrayerSettings: { title: 'إعدادات المواقيت', subtitle: 'الموقع وطريقة الحساب' },
       AdhanSettings: { title: 'الأذان والإشعارات', subtitle: 'الصوت والتذكير لكل صلاة' },
       Settings: { title: 'الإعدادات', subtitle: 'اللغة والمظهر والقراءة والعدّاد' },

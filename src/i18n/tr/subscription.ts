@@ -4,7 +4,7 @@ export const subscription = {
   restore: 'Satın alımları geri yükle',
   success: { purchase: 'Vird Plus açıldı. Teşekkür ederiz.', restore: 'Aboneliğiniz geri yüklendi.' },
   errors: {
-    refused: 'Mağaza işlemi onaylamadı. Ödeme yönteminizi kontrol edin.',
+    refused: 'Mağaza, işlemi onaylamadı. Ödeme yönteminizi kontrol edin.',
     unreachable: 'Mağazaya ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
     unavailable: 'Vird’in bu sürümü mağazaya bağlı değil; satın alma yapılamıyor.',
     notFound: 'Bu mağaza hesabında etkin bir abonelik bulunamadı.',
@@ -48,7 +48,7 @@ export const subscription = {
     total: 'toplam zikir',
     ringLegend: 'Her altın boncuk, zikirle geçen bir hafta',
     figures: {
-      activeDayCount: 'Zikir çekilen gün',
+      activeDayCount: 'Zikir günü',
       longestStreak: 'En uzun seri (gün)',
       activeDayAverage: 'Zikir günü başına',
       sessionCount: 'Tamamlanan sayım',
