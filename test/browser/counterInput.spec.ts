@@ -93,6 +93,7 @@ test('a held volume key counts once', async ({ app, page, counter }) => {
   await app.launch(FREE_COUNTER);
   await page.getByRole('switch', { name: 'Ses tuşu' }).click();
   for (let repeatIndex = 0; repeatIndex < 5; repeatIndex += 1) await page.keyboard.down('ArrowDown');
+  await page.keyboard.up('ArrowDown');
   await expect(counter.value).toHaveText('1');
 });
 
@@ -117,6 +118,7 @@ test('the black screen counts, and ends with a long press', async ({ app, page, 
   await exitButton.hover();
   await page.mouse.down();
   await expect(page.getByRole('button', { name: 'Karart' })).toBeVisible();
+  await page.mouse.up();
   await expect(counter.value).toHaveText('3');
 });
 
