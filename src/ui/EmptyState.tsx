@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <Star size={84} fill={colors.tint}>
         <Icon name={icon} size={32} color={colors.onTint} />
       </Star>
-      <Text role="heading" variant="title" size={17} centered>
+      <Text role="heading" variant="title" size={17} maxScale={1.7} centered>
         {title}
       </Text>
       <Text tone="soft" size={14} centered style={styles.message}>
