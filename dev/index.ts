@@ -15,21 +15,25 @@ import { createDevValue } from './values';
 
 const apiUrl = createDevValue('apiUrl', process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8787');
 
-startApp({
-  ...notificationServices,
-  storage: AsyncStorage,
-  secureStorage,
-  cacheStorage,
-  clock,
-  lifecycle,
-  device,
-  feedback,
-  volumeKeys,
-  sharing,
-  location,
-  widgets,
-  billing,
-  AdSlot,
-  apiUrl: apiUrl.get(),
+// With an inspector attached, as in tests and benchmarks, Chromium parses the whole bundle a second time
+// when a stack trace includes its top level. Starting from a timeout keeps that frame off the stack.
+setTimeout(() => {
+  startApp({
+    ...notificationServices,
+    storage: AsyncStorage,
+    secureStorage,
+    cacheStorage,
+    clock,
+    lifecycle,
+    device,
+    feedback,
+    volumeKeys,
+    sharing,
+    location,
+    widgets,
+    billing,
+    AdSlot,
+    apiUrl: apiUrl.get(),
+  });
+  mountPanel();
 });
-mountPanel();

@@ -1,8 +1,18 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import type { Language } from '../domain/language';
+import { i18n } from '.';
 import { type Formatter, FORMATTERS } from './format';
 
-/** The interface language, and its number and date formats. */
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function getFormatter(): Formatter {
+  return FORMATTERS[i18n.language as Language];
+}
+
+/** The interface language, and its number and date formats. Lighter than useTranslation, for list rows. */
 export function useFormat(): Formatter {
-  return FORMATTERS[useTranslation().i18n.language as Language];
+  return useSyncExternalStore(subscribeToLanguage, getFormatter);
 }

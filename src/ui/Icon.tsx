@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { getCirclePoint } from './geometry';
 import { useColors, useTheme } from './theme/context';
@@ -34,14 +34,15 @@ export function Icon({ name, size = 22, color }: IconProps) {
   const isMirrored = useTheme().direction === 'rtl' && DIRECTIONAL_ICONS.includes(name);
   const fill = color ?? text;
   if (name !== 'beads' && name !== 'open-hands') {
+    // The library's component adds two stateful wrappers to load the font, which start-up has already loaded.
     return (
-      <MaterialCommunityIcons
+      <NativeText
         aria-hidden
-        name={name}
-        size={size}
-        color={fill}
-        style={isMirrored && styles.mirrored}
-      />
+        allowFontScaling={false}
+        style={[styles.glyph, { fontSize: size, color: fill }, isMirrored && styles.mirrored]}
+      >
+        {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+      </NativeText>
     );
   }
   return (
@@ -63,4 +64,7 @@ export function Icon({ name, size = 22, color }: IconProps) {
   );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily() },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -10,6 +10,8 @@ import { Star } from '../../ui/Star';
 import { BEAD_COLOR } from '../../ui/theme/palette';
 
 const BEAD_SIZE_RATIO = 0.064;
+// Fewer beads do not read as a ring without a line through them.
+const MIN_CLOSED_RING_BEAD_COUNT = 20;
 
 type BeadElements = Record<'uncounted' | 'current' | 'counted', ReactElement>;
 
@@ -40,7 +42,12 @@ export function BeadRing({ run, size, children }: { run: Run; size: number; chil
 
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
-      <DirectionView testID="counter-beads" direction="ltr" style={StyleSheet.absoluteFill}>
+      {beadCount < MIN_CLOSED_RING_BEAD_COUNT && (
+        <View
+          style={[StyleSheet.absoluteFill, styles.outline, { margin: beadSize / 2, borderRadius: radius }]}
+        />
+      )}
+      <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
         <Beads run={run} beads={beads} />
       </DirectionView>
       <Star
@@ -57,6 +64,7 @@ export function BeadRing({ run, size, children }: { run: Run; size: number; chil
 const styles = StyleSheet.create({
   // Touches go straight to the tap area, whose gesture is the only thing that counts them.
   ring: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  outline: { borderWidth: 1, borderColor: 'rgba(255, 255, 255, 0.13)' },
   bead: { position: 'absolute', borderRadius: 16 },
   uncounted: { backgroundColor: 'rgba(255, 255, 255, 0.17)' },
   current: {

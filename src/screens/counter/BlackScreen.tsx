@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Run } from '../../domain/counter/tally';
 import { Icon } from '../../ui/Icon';
+import { Star } from '../../ui/Star';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -16,6 +17,7 @@ export type BlackScreenMode = 'dimmed' | 'locked';
 
 // The darkest grey that has a contrast of 4.5 on black.
 const TEXT_COLOR = '#787878';
+const OUTLINE_COLOR = '#3A3A3A';
 const EXIT_PRESS_MS = { dimmed: 800, locked: 1500 };
 
 interface BlackScreenProps {
@@ -34,7 +36,9 @@ export function BlackScreen({ mode, run, onCount, onExit }: BlackScreenProps) {
   const content = (
     <View style={styles.content}>
       <Icon name={mode === 'locked' ? 'lock-outline' : 'weather-night'} size={28} color={TEXT_COLOR} />
-      <CountDisplay run={run} width={168} color={TEXT_COLOR} onCount={onCount} />
+      <Star size={232} stroke={OUTLINE_COLOR}>
+        <CountDisplay run={run} width={168} color={TEXT_COLOR} onCount={onCount} />
+      </Star>
       <Text variant="caption" centered style={styles.text}>
         {t(`${mode}.hint`)}
       </Text>
@@ -72,6 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: '#3A3A3A',
+    borderColor: OUTLINE_COLOR,
   },
 });

@@ -35,7 +35,7 @@ export function CountDisplay({ run, width, color, onCount }: CountDisplayProps) 
       accessibilityHint={t('countHint')}
       onPress={countAndAnnounce}
       onAccessibilityTap={countAndAnnounce}
-      style={[styles.display, { width }]}
+      style={[styles.display, { width, height: width }]}
     >
       <Text
         testID="counter-value"
@@ -61,6 +61,7 @@ export function CountDisplay({ run, width, color, onCount }: CountDisplayProps) 
 }
 
 const styles = StyleSheet.create({
-  display: { pointerEvents: 'none' },
+  // A fixed frame keeps a change of the count from laying out the rest of the screen.
+  display: { position: 'absolute', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
   target: { marginTop: -8 },
 });
