@@ -22,7 +22,7 @@ export const dhikr = {
   },
   free: {
     title: 'العدّاد الحر',
-    custom: 'مخصّص',
+    custom: 'آخَر',
     record: 'تسجيل ذكر',
     name: 'اسم الذكر (اختياري)',
     nameHint: 'يُحفظ في السجل بهذا الاسم عند إنهائه.',
