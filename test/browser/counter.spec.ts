@@ -143,3 +143,10 @@ test('a crash shows a recovery screen that restarts the app', async ({ app, page
   await counter.pressButton('Vird’i yeniden aç');
   await expect(page.getByRole('tab', { name: 'Ana Sayfa' })).toBeVisible();
 });
+
+test('A+ enlarges a long text without counting', async ({ app, page, counter }) => {
+  await app.launch('/counter/surah/112');
+  await counter.pressButton('Yazıyı büyüt');
+  await expect(page.getByText('Kul hüvallâhü ehad')).toHaveCSS('font-size', '16.5px');
+  await expect(counter.value).toHaveText('0');
+});

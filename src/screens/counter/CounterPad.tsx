@@ -1,7 +1,7 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { listDhikrParagraphs } from '../../content/dhikr';
+import type { DhikrParagraph } from '../../content/dhikr';
 import type { Run } from '../../domain/counter/tally';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme/tokens';
@@ -14,15 +14,15 @@ const MAX_RING_SIZE = 340;
 
 interface CounterPadProps {
   run: Run;
+  paragraphs: readonly DhikrParagraph[];
   progress?: ReactNode;
   onCount(): void;
 }
 
 /** The text and the ring of beads. All of it counts. */
-export function CounterPad({ run, progress, onCount }: CounterPadProps) {
+export function CounterPad({ run, paragraphs, progress, onCount }: CounterPadProps) {
   const { t } = useTranslation('counter');
   const { width, height } = useWindowDimensions();
-  const paragraphs = useMemo(() => listDhikrParagraphs(run.dhikrId), [run.dhikrId]);
   const [textArea, setTextArea] = useState({ y: 0, height: 0 });
   const [textHeight, setTextHeight] = useState(0);
   const hasText = paragraphs.length > 0;

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { listDhikrParagraphs } from '../../content/dhikr';
 import type { Run } from '../../domain/counter/tally';
 import { compactJournal } from '../../state/counter/history';
 import type { CountResult } from '../../state/counter/runActions';
@@ -11,12 +12,14 @@ import type { AppThunk, Undo } from '../../state/types';
 import { Button } from '../../ui/Button';
 import { TopBar } from '../../ui/TopBar';
 import { useIsShortWindow } from '../../ui/windowLayout';
+import { TextSizeButtons } from '../shared/TextSizeButtons';
 import { useKeepAwake } from '../shared/useKeepAwake';
 import { BlackScreen, type BlackScreenMode } from './BlackScreen';
 import { type Completion, CompletionDialog } from './CompletionDialog';
 import { ControlButton } from './ControlButton';
 import { CounterPad } from './CounterPad';
 import { OptionsDialog } from './OptionsDialog';
+import { isLongText } from './RecitedText';
 import { ResetDialog } from './ResetDialog';
 import { useCounting } from './useCounting';
 import type { UndoStack } from '../shared/useUndoStack';
@@ -25,6 +28,7 @@ import { useVolumeKeys } from './useVolumeKeys';
 interface CounterViewProps {
   title: string;
   subtitle: ReactNode;
+  /** A long text shows its size buttons instead. */
   topBarAction?: ReactNode;
   /** Drawn at the top of the pad. */
   progress?: ReactNode;
@@ -50,6 +54,7 @@ export function CounterView(props: CounterViewProps) {
   const volumeCount = useAppSelector((state) => state.settings.volumeCount);
   const [overlay, setOverlay] = useState<'options' | 'reset' | BlackScreenMode | null>(null);
   const { countOne, getLastTouch } = useCounting(props.increment, undoStack);
+  const paragraphs = useMemo(() => listDhikrParagraphs(run.dhikrId), [run.dhikrId]);
   const isBlack = overlay === 'dimmed' || overlay === 'locked';
   // It waits under the touch lock, because a pocket would press its buttons.
   const showsCompletion = completion !== null && (overlay === null || overlay === 'dimmed');
@@ -78,7 +83,11 @@ export function CounterView(props: CounterViewProps) {
               subtitle={props.subtitle}
               actions={
                 <>
-                  {props.topBarAction}
+                  {isLongText(paragraphs) ? (
+                    <TextSizeButtons setting="counterFontScale" />
+                  ) : (
+                    props.topBarAction
+                  )}
                   <Button
                     iconOnly
                     icon="tune-variant"
@@ -88,7 +97,7 @@ export function CounterView(props: CounterViewProps) {
                 </>
               }
             />
-            <CounterPad run={run} progress={props.progress} onCount={countOne} />
+            <CounterPad run={run} paragraphs={paragraphs} progress={props.progress} onCount={countOne} />
             <View style={styles.controls}>
               <ControlButton icon="undo" label={t('undo')} disabled={!canUndo} onPress={undoStack.undoLast} />
               <ControlButton icon="restore" label={t('reset.label')} onPress={() => setOverlay('reset')} />

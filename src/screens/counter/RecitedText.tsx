@@ -25,7 +25,8 @@ function Paragraph({ paragraph, isLong }: { paragraph: DhikrParagraph; isLong: b
   );
   return (
     <View style={styles.paragraph}>
-      {layers.arabic && (
+      {/* A meaning alone cannot be recited. */}
+      {(layers.arabic || !layers.reading) && (
         <ArabicText passages={paragraph.passages} size={isLong ? 24 : shortTextSize} scale={scale} centered />
       )}
       {layers.reading && (
