@@ -13,7 +13,7 @@ export const common = {
   increase: '{{label}}: زيادة',
   decrease: '{{label}}: إنقاص',
   layers: { arabic: 'العربية', reading: 'النطق', meaning: 'الترجمة', lastLayer: 'يجب أن يبقى أحدها ظاهرًا.' },
-  textSize: { smaller: 'تصغير الخط', larger: 'تكبير الخط', smallerSymbol: 'ع−', largerSymbol: 'ع+' },
+  textSize: { smaller: 'تصغير الخط', larger: 'تكبير الخط', smallerSymbol: 'أ−', largerSymbol: 'أ+' },
   integerError: {
     empty: 'اكتب عددًا.',
     notNumber: 'استخدم الأرقام فقط.',

@@ -63,5 +63,5 @@ export function CountDisplay({ run, width, color, onCount }: CountDisplayProps) 
 const styles = StyleSheet.create({
   // A fixed frame keeps a change of the count from laying out the rest of the screen.
   display: { position: 'absolute', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
-  target: { marginTop: -8 },
+  target: { marginTop: -4 },
 });

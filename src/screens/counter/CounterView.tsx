@@ -11,7 +11,7 @@ import { settingsChanged } from '../../state/settings';
 import type { AppThunk, Undo } from '../../state/types';
 import { Button } from '../../ui/Button';
 import { TopBar } from '../../ui/TopBar';
-import { useIsShortWindow } from '../../ui/windowLayout';
+import { useIsNarrowLayout, useIsShortWindow } from '../../ui/windowLayout';
 import { TextSizeButtons } from '../shared/TextSizeButtons';
 import { useKeepAwake } from '../shared/useKeepAwake';
 import { BlackScreen, type BlackScreenMode } from './BlackScreen';
@@ -28,7 +28,7 @@ import { useVolumeKeys } from './useVolumeKeys';
 interface CounterViewProps {
   title: string;
   subtitle: ReactNode;
-  /** A long text shows its size buttons instead. */
+  /** A long text shows its size buttons instead, where they fit. */
   topBarAction?: ReactNode;
   /** Drawn at the top of the pad. */
   progress?: ReactNode;
@@ -51,6 +51,7 @@ export function CounterView(props: CounterViewProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortWindow();
+  const isNarrow = useIsNarrowLayout();
   const volumeCount = useAppSelector((state) => state.settings.volumeCount);
   const [overlay, setOverlay] = useState<'options' | 'reset' | BlackScreenMode | null>(null);
   const { countOne, getLastTouch } = useCounting(props.increment, undoStack);
@@ -83,7 +84,7 @@ export function CounterView(props: CounterViewProps) {
               subtitle={props.subtitle}
               actions={
                 <>
-                  {isLongText(paragraphs) ? (
+                  {isLongText(paragraphs) && !isNarrow ? (
                     <TextSizeButtons setting="counterFontScale" />
                   ) : (
                     props.topBarAction

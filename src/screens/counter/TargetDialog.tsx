@@ -37,7 +37,7 @@ export function TargetDialog({ target, isGoal, onSave, onEditGoal, onClose }: Ta
       <TargetField field={field} onSubmit={() => saveTarget()} />
       <Button
         variant="plain"
-        icon="pin-outline"
+        icon="flag-variant-outline"
         label={t(isGoal ? 'target.editGoal' : 'target.addGoal')}
         onPress={() => saveTarget(onEditGoal)}
       />
