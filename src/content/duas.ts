@@ -77,6 +77,11 @@ export function getSequenceSteps(id: SequenceId): DhikrItem[] {
 }
 
 export function searchDuas(query: string): Dua[] {
+  return searchDuaIndex(loadDuaIndex(), query);
+}
+
+/** Builds the index on first use. Call it while the keyboard opens, ahead of the first keystroke. */
+export function loadDuaIndex(): DuaIndex {
   searchIndex ??= createDuaIndex(listDuas(), listDuaCategories());
-  return searchDuaIndex(searchIndex, query);
+  return searchIndex;
 }

@@ -1,7 +1,7 @@
 import { findArabicHighlights, findHighlights, type TextRange } from '../domain/quran/search/fullText';
 import { runSearch, type SearchResult, type VerseHit } from '../domain/quran/search/search';
 import type { SelectableEdition, Verse, VerseMeaning } from '../domain/quran/types';
-import { getVerse, getVerseMeaning, listEditions, listSurahNameKeys, listSurahs } from './quran';
+import { getVerse, getVerseMeaning, getVerses, listEditions, listSurahNameKeys, listSurahs } from './quran';
 
 interface HitDetails {
   verse: Verse;
@@ -20,6 +20,8 @@ const INDEX_LOADERS: Record<VerseHit['matchedIn'], () => string[]> = {
 /** Parses the indexes ahead of the first keystroke, while the keyboard opens. */
 export function preloadSearchIndexes(): void {
   for (const loadIndex of Object.values(INDEX_LOADERS)) loadIndex();
+  // Hits are in mushaf order, so the first rows nearly always come from al-Baqara, the largest file.
+  getVerses(2);
 }
 
 /** Reads only the indexes. No surah file is parsed. */

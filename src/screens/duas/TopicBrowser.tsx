@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { loadDuaIndex } from '../../content/duas';
 import { cleanText } from '../../domain/text/normalize';
 import { SearchField } from '../../ui/TextField';
 import { SearchResults } from './SearchResults';
@@ -13,7 +14,13 @@ export function TopicBrowser() {
   return (
     <>
       <View style={styles.search}>
-        <SearchField testID="dua-search" label={t('search.label')} value={input} onChangeText={setInput} />
+        <SearchField
+          testID="dua-search"
+          label={t('search.label')}
+          value={input}
+          onChangeText={setInput}
+          onFocus={loadDuaIndex}
+        />
       </View>
       {query === '' ? <TopicIndex /> : <SearchResults query={query} />}
     </>
